@@ -1,0 +1,1 @@
+export const playRefusals = {} as const;

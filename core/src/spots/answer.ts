@@ -1,0 +1,51 @@
+import { Refusal } from '../refusals/refusal';
+import type { MatchdaySheet, Rsvp } from '../wire';
+import { settleSpots } from './settle';
+import { findPlayer, standingOf, standingsOf } from './standing';
+
+export type Answer = {
+  membershipId: string;
+  status: 'in' | 'out';
+  /** The admin who answers for the player, if it isn't the player. */
+  answeredBy: string | null;
+};
+
+export function withoutRsvp<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  membershipId: string,
+): Sheet {
+  const others = (list: Rsvp[]) => list.filter((rsvp) => rsvp.membershipId !== membershipId);
+  const { confirmed, waitlist, out } = sheet;
+  return { ...sheet, confirmed: others(confirmed), waitlist: others(waitlist), out: others(out) };
+}
+
+/** A fresh answer at the back of the line. */
+export function newRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, now: Date): Rsvp {
+  return {
+    membershipId: answer.membershipId,
+    respondedAt: now.toISOString(),
+    answerOrder: 1 + Math.max(0, ...standingsOf(sheet).map(({ rsvp }) => rsvp.answerOrder)),
+    answeredBy: answer.answeredBy,
+    checkedInAt: null,
+    cantCome: false,
+    noShow: false,
+  };
+}
+
+/** An In joins the back of the waitlist, and settling seats it if a spot is its to take. */
+export function applyAnswer<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  answer: Answer,
+  now: Date,
+): Sheet {
+  if (!findPlayer(sheet, answer.membershipId)?.active) throw new Refusal('unknown_player');
+  if (sheet.state !== 'open') throw new Refusal('rsvp_closed');
+
+  const settled = settleSpots(sheet, now);
+  const current = standingOf(settled, answer.membershipId)?.status;
+  if (current && (current === 'out') === (answer.status === 'out')) return settled;
+
+  const rest = withoutRsvp(settled, answer.membershipId);
+  const list = answer.status === 'in' ? 'waitlist' : 'out';
+  return settleSpots({ ...rest, [list]: [...rest[list], newRsvp(settled, answer, now)] }, now);
+}

@@ -1,0 +1,4 @@
+export * from './answer';
+export * from './moves';
+export * from './settle';
+export * from './standing';
