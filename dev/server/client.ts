@@ -1,0 +1,86 @@
+import { randomInt } from 'node:crypto';
+import type { Session, User } from '@fullside/core/wire';
+import type { Inbox } from './stand-ins/inbox';
+
+type Headers = Record<string, string>;
+
+/** One request. The reply's body is parsed if it is JSON, and bytes otherwise. */
+export async function call<Body>(
+  url: string,
+  method: string,
+  body?: unknown,
+  headers: Headers = {},
+) {
+  const isJson = body !== undefined && !(body instanceof FormData);
+  const response = await fetch(url, {
+    method,
+    headers: { ...(isJson && { 'Content-Type': 'application/json' }), ...headers },
+    body: isJson ? JSON.stringify(body) : body,
+  });
+  const answersJson = response.headers.get('Content-Type')?.includes('json');
+  const reply: unknown = answersJson
+    ? await response.json()
+    : Buffer.from(await response.arrayBuffer());
+  return { status: response.status, headers: response.headers, body: reply as Body };
+}
+
+export function photoForm(bytes: Uint8Array) {
+  const form = new FormData();
+  form.set('photo', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
+  return form;
+}
+
+/** Calls the API as one user, and refreshes the token when the clock has moved past it. */
+export function clientFor(serverUrl: string, session: Session) {
+  /** Returns the status and the body, whatever they are. */
+  async function attempt<Body>(method: string, path: string, body?: unknown, headers?: Headers) {
+    const send = () =>
+      call<Body>(serverUrl + path, method, body, {
+        Authorization: `Bearer ${session.token}`,
+        ...headers,
+      });
+    const first = await send();
+    if (first.status !== 401) return first;
+    const refreshed = await call<Session>(`${serverUrl}/auth/refresh`, 'POST', session);
+    if (refreshed.status === 200) Object.assign(session, refreshed.body);
+    return send();
+  }
+
+  const succeeding =
+    (method: string) =>
+    async <Body>(path: string, body?: unknown) => {
+      const reply = await attempt<Body>(method, path, body);
+      if (reply.status !== 200)
+        throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
+      return reply.body;
+    };
+
+  return {
+    session,
+    name: session.user.displayName,
+    email: session.user.email,
+    attempt,
+    get: succeeding('GET'),
+    post: succeeding('POST'),
+    put: succeeding('PUT'),
+    patch: succeeding('PATCH'),
+    delete: succeeding('DELETE'),
+  };
+}
+
+export type Client = ReturnType<typeof clientFor>;
+
+/** The real sign-in: asks for a code, reads it from the inbox, and gives a name. */
+export async function signUp(serverUrl: string, inbox: Inbox, email: string, displayName: string) {
+  // Each on an address of their own, where the server trusts the header, to stay clear of its limit.
+  const from = { 'X-Forwarded-For': `10.0.${randomInt(256)}.${randomInt(256)}` };
+  await call(`${serverUrl}/auth/request-code`, 'POST', { email }, from);
+  const verified = await call<Session>(`${serverUrl}/auth/verify`, 'POST', {
+    email,
+    code: inbox.latestCode(email),
+  });
+  if (verified.status !== 200)
+    throw new Error(`${email} could not sign in: ${JSON.stringify(verified.body)}`);
+  const user = await clientFor(serverUrl, verified.body).patch<User>('/me', { displayName });
+  return clientFor(serverUrl, { ...verified.body, user });
+}

@@ -1,0 +1,5 @@
+export { call, clientFor, photoForm, signUp, type Client } from './client';
+export { dropDatabase, ensureDatabase } from './database';
+export { startLocalServer } from './local-server';
+export { createMovableClock } from './stand-ins/clock';
+export { startInbox } from './stand-ins/inbox';

@@ -1,0 +1,3 @@
+export { authRoutes } from './routes';
+export { deleteExpiredAccess } from './sessions';
+export { readUser } from './users';

@@ -1,0 +1,5 @@
+import type { Context } from '../context';
+import type { Routes } from '../http';
+
+export const awardRoutes: Routes = () => {};
+export async function announceClosedAwards(_context: Context) {}

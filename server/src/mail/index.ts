@@ -1,0 +1,2 @@
+export { renderMail } from './layout';
+export { createSmtpMail } from './smtp';

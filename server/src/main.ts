@@ -1,0 +1,24 @@
+import { fileURLToPath } from 'node:url';
+import { createServer } from './create-server';
+import { createSmtpMail } from './mail';
+import { readEnvironment, ServerEnvironment } from './settings';
+
+const env = readEnvironment(ServerEnvironment);
+const mail = createSmtpMail(env.SMTP_URL, env.MAIL_FROM);
+
+const app = await createServer(
+  {
+    databaseUrl: env.DATABASE_URL,
+    appSecret: env.APP_SECRET,
+    publicUrl: env.PUBLIC_URL,
+    trustProxy: env.TRUST_PROXY,
+    webRoot: fileURLToPath(new URL('../../mobile/dist', import.meta.url)),
+    logLevel: 'info',
+  },
+  { clock: { now: () => new Date() }, mail },
+);
+await app.listen({ port: env.PORT, host: env.HOST });
+
+for (const signal of ['SIGINT', 'SIGTERM']) {
+  process.once(signal, () => void app.close().finally(mail.close));
+}

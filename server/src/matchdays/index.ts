@@ -1,0 +1,5 @@
+import type { Context } from '../context';
+
+export { nextMatchdays } from './queries';
+export { matchdayRoutes } from './routes';
+export async function openDueRepeats(_context: Context) {}

@@ -1,0 +1,3 @@
+export { noticeTasks } from './deliver';
+export { notify, notifyAbout } from './notify';
+export { noticeRoutes } from './routes';

@@ -1,0 +1,3 @@
+export { receivePhoto, type EncodedPhoto } from './encode';
+export { photoRoutes } from './routes';
+export { deletePhoto, photoPath, photoUrl, photoUrlSql, storePhoto } from './store';

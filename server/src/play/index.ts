@@ -1,0 +1,5 @@
+import type { Context } from '../context';
+import type { Routes } from '../http';
+
+export const playRoutes: Routes = () => {};
+export async function nudgeUnfinished(_context: Context) {}

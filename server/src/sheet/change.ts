@@ -1,0 +1,65 @@
+import { settleSpots, spotMovesBetween } from '@fullside/core';
+import type { MatchdaySheet } from '@fullside/core/wire';
+import type { Change } from '../db';
+import { logMoves, publishDiffs, tellMoved } from './announce';
+import { loadSheets, onlySheet } from './load';
+import { saveSheet } from './save';
+
+export type SheetRule = (sheet: MatchdaySheet) => MatchdaySheet | Promise<MatchdaySheet>;
+
+/**
+ * The one way to change a matchday: lock it, settle the lists, apply the rule, settle again, and
+ * save, log and announce what differs. Without a rule it only settles.
+ */
+export async function changeSheet(change: Change, id: string, rule: SheetRule = (sheet) => sheet) {
+  const { db, now } = change;
+  // FOR UPDATE would also block inserts of rows that only refer to the matchday.
+  await db.selectFrom('matchdays').select('id').where('id', '=', id).forNoKeyUpdate().execute();
+  const stored = onlySheet(await loadSheets(db, [id]));
+  const settled = settleSpots(stored, now);
+  const after = settleSpots(await rule(settled), now);
+
+  publishDiffs(change, after, await saveSheet(db, stored, after));
+  await logMoves(change, id, [
+    ...spotMovesBetween(stored, settled),
+    ...spotMovesBetween(settled, after),
+  ]);
+  await tellMoved(change, stored, after);
+  return after;
+}
+
+/** Locks are taken in one order everywhere: the group, then its matchdays, then a tournament. */
+export function lockGroup({ db }: Change, groupId: string) {
+  return db
+    .selectFrom('groups')
+    .selectAll()
+    .where('id', '=', groupId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+}
+
+/**
+ * For a change to the group that bears on its games, such as a regular flag or a removal. Each
+ * unfinished matchday is settled under the old facts, and after the work under the new ones.
+ */
+export async function changeGroupSheets<Result>(
+  change: Change,
+  groupId: string,
+  work: () => Promise<Result>,
+  rule?: SheetRule,
+) {
+  await lockGroup(change, groupId);
+  const matchdays = await change.db
+    .selectFrom('matchdays')
+    .select('id')
+    .where('groupId', '=', groupId)
+    .where('state', 'in', ['open', 'locked', 'live'])
+    .orderBy('id')
+    .execute();
+
+  for (const { id } of matchdays) await changeSheet(change, id);
+  const result = await work();
+  for (const { id } of matchdays) await changeSheet(change, id, rule);
+  change.publish({ type: 'resync', groupId });
+  return result;
+}
