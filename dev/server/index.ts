@@ -1,4 +1,4 @@
-export { call, clientFor, photoForm, signUp, type Client } from './client';
+export { sendRequest, createClient, createPhotoForm, signUp, type Client } from './client';
 export { dropDatabase, ensureDatabase } from './database';
 export { startLocalServer } from './local-server';
 export { createMovableClock } from './stand-ins/clock';

@@ -1,6 +1,6 @@
-export { call, clientFor, photoForm } from '@fullside/dev/server';
-export * from './club';
+export { createClient, createPhotoForm, sendRequest } from '@fullside/dev/server';
 export * from './play';
 export * from './server-process';
 export * from './socket';
-export * from './world';
+export * from './test-group';
+export * from './test-server';

@@ -1,19 +1,22 @@
 import { createMovableClock, startLocalServer } from '@fullside/dev/server';
 import { sweep } from '@fullside/server';
-import type { World } from './world';
+import type { TestServer } from './test-server';
 
-const { now, ...settings } = JSON.parse(process.argv[2] ?? '') as World['settings'] & {
+const { now, ...settings } = JSON.parse(process.argv[2] ?? '') as TestServer['settings'] & {
   now: string;
 };
 const clock = createMovableClock(now);
 const server = await startLocalServer({ ...settings, clock });
 
-async function obey(order: { now: string; sweep: boolean }) {
-  clock.set(order.now);
-  if (order.sweep) await sweep(server.app.context);
+async function handleCommand(command: { now: string; sweep: boolean }) {
+  clock.set(command.now);
+  if (command.sweep) await sweep(server.app.context);
   process.send?.('done');
 }
 
-process.on('message', (order: Parameters<typeof obey>[0]) => void obey(order));
+process.on(
+  'message',
+  (command: Parameters<typeof handleCommand>[0]) => void handleCommand(command),
+);
 process.on('disconnect', () => process.exit());
 process.send?.(server.url);

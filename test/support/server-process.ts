@@ -1,29 +1,29 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { clientFor, type Client } from '@fullside/dev/server';
-import type { World } from './world';
+import { createClient, type Client } from '@fullside/dev/server';
+import type { TestServer } from './test-server';
 
-/** Another server on the world's database, in a process of its own. */
-export async function startServerProcess(world: World, port = 0) {
-  const start = JSON.stringify({ ...world.settings, port, now: world.clock.now() });
-  const child = fork(new URL('server-process-entry.ts', import.meta.url), [start], {
+/** Forks a second server process on the database of `server`. */
+export async function startServerProcess(server: TestServer, port = 0) {
+  const options = JSON.stringify({ ...server.settings, port, now: server.clock.now() });
+  const child = fork(new URL('server-process-entry.ts', import.meta.url), [options], {
     execArgv: ['--import', 'tsx'],
   });
   const exited = once(child, 'exit');
   const [url] = (await once(child, 'message')) as [string];
 
-  async function tell(sweep: boolean) {
-    child.send({ now: world.clock.now(), sweep });
+  async function sendCommand(command: { sweep: boolean }) {
+    child.send({ ...command, now: server.clock.now() });
     await once(child, 'message');
   }
 
   return {
     url,
-    /** The same user, talking to this process. */
-    as: (client: Client) => clientFor(url, client.session),
-    /** Its clock stands still until it is told the world's time. */
-    syncClock: () => tell(false),
-    sweep: () => tell(true),
+    /** Returns a client with the same session that targets this process. */
+    createClient: (client: Client) => createClient(url, client.session),
+    /** Sets the process's frozen clock to the time of `server.clock`. */
+    syncClock: () => sendCommand({ sweep: false }),
+    runSweep: () => sendCommand({ sweep: true }),
     async kill() {
       child.kill('SIGKILL');
       await exited;

@@ -14,5 +14,5 @@ export async function openSocket(serverUrl: string, groupId: string, token: stri
   await once(socket, 'open');
   socket.send(JSON.stringify({ token }));
   await Promise.race([once(socket, 'message'), closeCode]);
-  return { socket, messages, closeCode, types: () => messages.map(({ type }) => type) };
+  return { socket, messages, closeCode, getTypes: () => messages.map(({ type }) => type) };
 }

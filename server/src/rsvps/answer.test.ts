@@ -1,53 +1,61 @@
-import { createClub, idsOf, openSocket, startServerProcess, startWorld } from '@fullside/test';
+import {
+  createTestGroup,
+  getMembershipIds,
+  openSocket,
+  startServerProcess,
+  startTestServer,
+} from '@fullside/test';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
-const world = await startWorld();
-afterAll(() => world.close());
+const server = await startTestServer();
+afterAll(() => server.close());
 
 test('a drop-out promotes the first who waits, and tells them by socket, push and mail', async () => {
-  const club = await createClub(world, { members: 3 });
-  const [first, second, waiting] = club.members;
-  const { id } = await club.schedule({ spotLimit: 2 }, club.members);
+  const group = await createTestGroup(server, { memberCount: 3 });
+  const [first, second, waiting] = group.members;
+  const { id } = await group.createMatchday({ spotLimit: 2 }, group.members);
   await waiting.post('/devices', { token: 'the-waiting-phone' });
-  const listener = await openSocket(world.url, club.id, waiting.session.token);
+  const listener = await openSocket(server.url, group.id, waiting.session.token);
 
   const matchday = await first.put(`/matchdays/${id}/rsvp`, { status: 'out' });
-  await world.deliverNotices();
+  await server.drainJobs();
 
-  expect(idsOf(matchday.confirmed)).toEqual(idsOf([second, waiting]));
+  expect(getMembershipIds(matchday.confirmed)).toEqual(getMembershipIds([second, waiting]));
   expect(await first.get(`/matchdays/${id}`)).toEqual(matchday);
-  await expect.poll(listener.types).toEqual(['resync', 'rsvp.changed', 'notice.created']);
+  await expect.poll(listener.getTypes).toEqual(['resync', 'rsvp.changed', 'notice.created']);
   const title = "You're in for Tue 12 Jan, 20:00";
-  expect(world.pushes).toMatchObject([
+  expect(server.pushes).toMatchObject([
     { deviceToken: 'the-waiting-phone', title, path: `/matchday/${id}` },
   ]);
-  expect(world.inbox.mailsTo(waiting.email).map((mail) => mail.subject)).toContain(
+  expect(server.inbox.mailsTo(waiting.email).map((mail) => mail.subject)).toContain(
     `Tuesday Football: ${title}`,
   );
   expect((await waiting.get('/notices')).items[0]).toMatchObject({ title, read: false });
 });
 
 test('60 simultaneous Ins on 10 spots, across two server processes, seat exactly 10', async () => {
-  const club = await createClub(world, { members: 60, pro: true });
-  const { id } = await club.schedule({ spotLimit: 10 });
-  const other = await startServerProcess(world);
+  const group = await createTestGroup(server, { memberCount: 60, pro: true });
+  const { id } = await group.createMatchday({ spotLimit: 10 });
+  const other = await startServerProcess(server);
   onTestFinished(() => other.kill());
 
   const replies = await Promise.all(
-    club.members.map((member, index) =>
-      (index % 2 ? other.as(member) : member).put(`/matchdays/${id}/rsvp`, { status: 'in' }),
+    group.members.map((member, index) =>
+      (index % 2 ? other.createClient(member) : member).put(`/matchdays/${id}/rsvp`, {
+        status: 'in',
+      }),
     ),
   );
 
-  const { confirmed, waitlist } = await club.admin.get(`/matchdays/${id}`);
+  const { confirmed, waitlist } = await group.admin.get(`/matchdays/${id}`);
   const toldPositions = replies.map(
-    (reply) => idsOf(reply.waitlist).indexOf(reply.viewer.membershipId) + 1,
+    (reply) => getMembershipIds(reply.waitlist).indexOf(reply.viewer.membershipId) + 1,
   );
   expect(confirmed).toHaveLength(10);
   expect(toldPositions.filter(Boolean).sort((a, b) => a - b)).toEqual(
     Array.from({ length: 50 }, (_, index) => index + 1),
   );
   expect(toldPositions).toEqual(
-    idsOf(club.members).map((member) => idsOf(waitlist).indexOf(member) + 1),
+    getMembershipIds(group.members).map((member) => getMembershipIds(waitlist).indexOf(member) + 1),
   );
 });

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// Rooted where Expo runs, so that any project which wraps the app can use this file as it is.
+module.exports = withNativeWind(getDefaultConfig(process.cwd()), {
+  input: require.resolve('./global.css'),
+  // NativeWind's default of 14 would shrink every size, on phones only.
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

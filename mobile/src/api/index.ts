@@ -1,0 +1,6 @@
+export { getServerTime, useNow } from './clock';
+export { ApiError, getErrorCode, getErrorMessage } from './errors';
+export { api, refreshSession } from './http';
+export { queryKeys } from './query-keys';
+export { createQueryClient } from './query-client';
+export { setSession, setUser, useSession } from './session';

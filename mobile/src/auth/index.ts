@@ -1,0 +1,3 @@
+export { updateUser } from './api';
+export { SignInScreen } from './components/SignInScreen';
+export { useNameForm } from './hooks';

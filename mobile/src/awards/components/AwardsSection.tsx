@@ -1,0 +1,3 @@
+export function AwardsSection(_props: { matchdayId: string }) {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { AwardsSection } from './components/AwardsSection';

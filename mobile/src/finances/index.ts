@@ -1,0 +1,1 @@
+export { FinancesTab } from './components/FinancesTab';

@@ -1,0 +1,22 @@
+export const auth = {
+  pitch:
+    'Fill the game, get fair teams and keep every result. No more counting thumbs in the chat.',
+  emailTitle: 'Sign in or sign up',
+  emailHint: "We'll mail you a six-digit code. There is no password.",
+  email: 'E-mail',
+  emailPlaceholder: 'you@example.com',
+  emailInvalid: "That doesn't look like an e-mail address.",
+  sendCode: 'Send code',
+  haveCode: 'I already have a code',
+  codeTitle: 'Check your mail',
+  codeHint: 'We sent a six-digit code to {{email}}.',
+  code: 'Sign-in code',
+  checking: 'Checking the code…',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Use another address',
+  nameTitle: 'What do they call you on the pitch?',
+  nameHint: 'Your groups see this name on lists and results.',
+  name: 'Your name',
+  continue: 'Continue',
+} as const;

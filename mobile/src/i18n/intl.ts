@@ -1,0 +1,2 @@
+// Browsers bring a complete Intl of their own.
+export {};

@@ -1,0 +1,3 @@
+export function CancelSheet(_props: { matchdayId: string; onClose: () => void }) {
+  return null;
+}

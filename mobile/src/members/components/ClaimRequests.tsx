@@ -1,0 +1,3 @@
+export function ClaimRequests(_props: { groupId: string }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InviteSheet(_props: { groupId: string; onClose: () => void }) {
+  return null;
+}

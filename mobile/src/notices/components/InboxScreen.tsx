@@ -1,0 +1,9 @@
+import { Screen, Skeleton } from '../../components/ui';
+
+export function InboxScreen() {
+  return (
+    <Screen title="">
+      <Skeleton />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { InboxScreen } from './components/InboxScreen';
+export { NoticeListener } from './components/NoticeListener';
+export { InboxButton } from './components/InboxButton';

@@ -1,0 +1,2 @@
+export { GroupListScreen } from './components/GroupListScreen';
+export { MatchdaysTab } from './components/MatchdaysTab';

@@ -1,0 +1,6 @@
+export { uploadPhoto } from './api';
+export { Avatar } from './components/Avatar';
+export { Photo } from './components/Photo';
+export { PhotoSourceSheet } from './components/PhotoSourceSheet';
+export { usePhoto } from './hooks';
+export { clearPhotoCache } from './photo-cache';

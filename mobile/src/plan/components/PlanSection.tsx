@@ -1,0 +1,3 @@
+export function PlanSection(_props: { groupId: string }) {
+  return null;
+}

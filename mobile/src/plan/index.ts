@@ -1,0 +1,2 @@
+export { UpgradePrompt } from './components/UpgradePrompt';
+export { PlanSection } from './components/PlanSection';

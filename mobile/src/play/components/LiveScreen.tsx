@@ -1,0 +1,9 @@
+import { Screen, Skeleton } from '../../components/ui';
+
+export function LiveScreen(_props: { matchdayId: string }) {
+  return (
+    <Screen title="">
+      <Skeleton />
+    </Screen>
+  );
+}

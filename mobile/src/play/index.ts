@@ -1,0 +1,2 @@
+export { GamesScreen } from './components/GamesScreen';
+export { LiveScreen } from './components/LiveScreen';

@@ -1,0 +1,3 @@
+export function TopThree(_props: { groupId: string }) {
+  return null;
+}

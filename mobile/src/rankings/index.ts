@@ -1,0 +1,3 @@
+export { PlayerScreen } from './components/PlayerScreen';
+export { RankingsTab } from './components/RankingsTab';
+export { TopThree } from './components/TopThree';

@@ -1,0 +1,2 @@
+export { HistoryTab } from './components/HistoryTab';
+export { ResultScreen } from './components/ResultScreen';

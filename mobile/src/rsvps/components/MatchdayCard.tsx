@@ -1,0 +1,3 @@
+export function MatchdayCard(_props: { matchdayId: string; compact?: boolean }) {
+  return null;
+}

@@ -1,0 +1,2 @@
+export { MatchdayScreen } from './components/MatchdayScreen';
+export { MatchdayCard } from './components/MatchdayCard';

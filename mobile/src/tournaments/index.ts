@@ -1,0 +1,3 @@
+export { NewTournamentScreen } from './components/NewTournamentScreen';
+export { TournamentScreen } from './components/TournamentScreen';
+export { TournamentsTab } from './components/TournamentsTab';
