@@ -10,3 +10,9 @@ body {
 img {
   display: inline-block;
 }
+
+/* Tailwind's default placeholder colour has a contrast under 4.5. */
+input::placeholder,
+textarea::placeholder {
+  color: var(--muted);
+}

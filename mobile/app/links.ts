@@ -1,10 +1,12 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import { createURL, getLinkingURL } from 'expo-linking';
 import { buildPublicUrl } from '../src/services';
-import type { StackParams } from './routes';
+import type { StackParams, TabParams } from './routes';
+
+type LinkParams = Omit<StackParams, 'Group'> & { Group: NavigatorScreenParams<TabParams> };
 
 /** Screens' URLs are singular and the API's plural, so that one origin serves both. */
-export const createLinking = (): LinkingOptions<StackParams> => ({
+export const createLinking = (): LinkingOptions<LinkParams> => ({
   prefixes: [createURL('/'), buildPublicUrl('/')],
   // The latest link and not the first, so that one opened during sign-in is followed after it.
   getInitialURL: getLinkingURL,

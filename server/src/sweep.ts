@@ -2,27 +2,25 @@ import { deleteExpiredAccess } from './auth';
 import { announceClosedAwards } from './awards';
 import type { Context } from './context';
 import { deleteExpiredLimits, deleteOldReplies } from './http';
-import { openDueRepeats } from './matchdays';
-import { nudgeUnfinished } from './play';
+import { createDueRecurringMatchdays } from './matchdays';
+import { remindAdminsOfUnfinishedMatchdays } from './play';
 import { sendDueReminders } from './rsvps';
 import { settleDueSheets } from './sheet';
 
-const chores = [
+const periodicTasks = [
   settleDueSheets,
-  openDueRepeats,
+  createDueRecurringMatchdays,
   sendDueReminders,
-  nudgeUnfinished,
+  remindAdminsOfUnfinishedMatchdays,
   announceClosedAwards,
   deleteExpiredAccess,
   deleteExpiredLimits,
   deleteOldReplies,
 ];
 
-/** Everything that happens because time has passed. Safe to run twice, and in two processes. */
+/** Runs every time-triggered task. Idempotent, and safe to run in two processes at once. */
 export async function sweep(context: Context) {
-  for (const chore of chores) {
-    await chore(context).catch((error: unknown) =>
-      context.log.error(error, `${chore.name} failed`),
-    );
+  for (const task of periodicTasks) {
+    await task(context).catch((error: unknown) => context.log.error(error, `${task.name} failed`));
   }
 }

@@ -22,5 +22,7 @@ export function watchConnection() {
   });
 }
 
+const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
+
 export const useIsOnline = () =>
-  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());

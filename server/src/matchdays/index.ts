@@ -2,4 +2,4 @@ import type { Context } from '../context';
 
 export { nextMatchdays } from './queries';
 export { matchdayRoutes } from './routes';
-export async function openDueRepeats(_context: Context) {}
+export async function createDueRecurringMatchdays(_context: Context) {}

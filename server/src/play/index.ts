@@ -2,4 +2,4 @@ import type { Context } from '../context';
 import type { Routes } from '../http';
 
 export const playRoutes: Routes = () => {};
-export async function nudgeUnfinished(_context: Context) {}
+export async function remindAdminsOfUnfinishedMatchdays(_context: Context) {}

@@ -6,6 +6,7 @@ import { Surface, type Tone } from '../../theme';
 import { IconButton } from './Button';
 import { KeyboardAvoidingContainer } from './keyboard';
 import { Entrance } from './motion';
+import { createMountStack } from './mount-stack';
 import { Text } from './Text';
 
 export type SheetFrameProps = {
@@ -24,10 +25,13 @@ export function runAfterDismissal(present: () => void) {
   else present();
 }
 
+const useIsTopSheet = createMountStack();
+
 export function SheetFrame(props: SheetFrameProps & { overlays?: ReactNode }) {
   const { title, subtitle, tone = 'light', onClose, footer, overlays, children } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isTopSheet = useIsTopSheet();
   const [visible, setVisible] = useState(Platform.OS !== 'ios');
   useEffect(() => runAfterDismissal(() => setVisible(true)), []);
 
@@ -38,6 +42,7 @@ export function SheetFrame(props: SheetFrameProps & { overlays?: ReactNode }) {
       navigationBarTranslucent
       visible={visible}
       aria-label={title}
+      aria-hidden={!isTopSheet}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingContainer>

@@ -1,7 +1,7 @@
-import { useEffect, useId } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createStore, useStore } from 'zustand';
+import { create } from 'zustand';
 import { Button } from './Button';
+import { createMountStack } from './mount-stack';
 import { runAfterDismissal, SheetFrame } from './SheetFrame';
 
 type ConfirmOptions = {
@@ -12,41 +12,33 @@ type ConfirmOptions = {
   danger?: boolean;
 };
 
-type ConfirmState = {
-  /** iOS presents a sheet only from the topmost one, so each has a host and the last one asks. */
-  hostIds: string[];
-  request?: ConfirmOptions & { resolve: (confirmed: boolean) => void };
-};
+type ConfirmRequest = ConfirmOptions & { resolve: (confirmed: boolean) => void };
 
-const confirmStore = createStore<ConfirmState>(() => ({ hostIds: [] }));
+const useConfirmStore = create<{ request?: ConfirmRequest }>(() => ({}));
+
+// iOS presents a modal only from the topmost one, so every sheet mounts a host.
+const useIsTopHost = createMountStack();
 
 function resolveConfirmation(confirmed: boolean) {
-  const { request } = confirmStore.getState();
-  confirmStore.setState({ request: undefined });
+  const { request } = useConfirmStore.getState();
+  useConfirmStore.setState({ request: undefined });
   runAfterDismissal(() => request?.resolve(confirmed));
 }
 
-/** Asks before something that can't be taken back. `Alert.alert` does nothing in a browser. */
-export function requestConfirmation(request: ConfirmOptions) {
-  confirmStore.getState().request?.resolve(false);
+/** Shows a confirmation sheet, and resolves to true if the user presses `confirmLabel`. */
+export function requestConfirmation(options: ConfirmOptions) {
+  useConfirmStore.getState().request?.resolve(false);
   return new Promise<boolean>((resolve) =>
-    confirmStore.setState({ request: { ...request, resolve } }),
+    useConfirmStore.setState({ request: { ...options, resolve } }),
   );
 }
 
 export function ConfirmHost() {
   const { t } = useTranslation();
-  const id = useId();
-  const request = useStore(confirmStore, (state) =>
-    state.hostIds.at(-1) === id ? state.request : undefined,
-  );
-  useEffect(() => {
-    confirmStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, id] }));
-    return () =>
-      confirmStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((host) => host !== id) }));
-  }, [id]);
+  const { request } = useConfirmStore();
+  const isTopHost = useIsTopHost();
 
-  if (!request) return null;
+  if (!request || !isTopHost) return null;
   const footer = (
     <>
       <Button
