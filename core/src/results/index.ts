@@ -1,1 +1,2 @@
-export {};
+export * from './attendees';
+export * from './voting';

@@ -11,7 +11,7 @@ type NoticeText = {
   body: string;
   /** Also sent by e-mail, which is how a notice reaches a closed app. */
   byMail?: boolean;
-  /** For a notice without a matchday: the page of its group that it opens, such as `/finances`. */
+  /** The page of its matchday, or of its group if it has none, that it opens: `/finances`. */
   page?: string;
 };
 
@@ -51,6 +51,6 @@ export function wordNotice({ kind, params, groupId, matchdayId }: StoredNotice) 
   return {
     title: i18n.t(`${kind}.title`, { replace: params }),
     body: i18n.t(`${kind}.body`, { replace: params }),
-    path: matchdayId ? `/matchday/${matchdayId}` : `/group/${groupId}${page}`,
+    path: matchdayId ? `/matchday/${matchdayId}${page}` : `/group/${groupId}${page}`,
   };
 }

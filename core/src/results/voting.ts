@@ -1,0 +1,32 @@
+import { addHours } from 'date-fns/addHours';
+import { Refusal } from '../refusals/refusal';
+import type { MatchdaySheet } from '../wire';
+import { getAttendeeIds } from './attendees';
+
+export const votingWindowHours = 24;
+
+type VotingSheet = Pick<MatchdaySheet, 'finishedAt'>;
+
+/** Returns null until the matchday is finished. */
+export function getVotingDeadline({ finishedAt }: VotingSheet): Date | null {
+  return finishedAt ? addHours(finishedAt, votingWindowHours) : null;
+}
+
+/** The window includes `finishedAt` and excludes the deadline. */
+export function isVotingOpen(sheet: VotingSheet, now: Date) {
+  const deadline = getVotingDeadline(sheet);
+  return deadline !== null && now < deadline;
+}
+
+export function assertVoteAllowed(
+  sheet: MatchdaySheet,
+  { voterId, nomineeId }: { voterId: string; nomineeId: string },
+  now: Date,
+) {
+  if (sheet.state !== 'finished') throw new Refusal('voting_not_open');
+  if (!isVotingOpen(sheet, now)) throw new Refusal('voting_closed');
+  const attendeeIds = getAttendeeIds(sheet);
+  if (!attendeeIds.includes(voterId)) throw new Refusal('voter_not_attendee');
+  if (nomineeId === voterId) throw new Refusal('self_vote');
+  if (!attendeeIds.includes(nomineeId)) throw new Refusal('nominee_not_attendee');
+}
