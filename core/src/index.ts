@@ -1,7 +1,6 @@
 export * from './limits';
 export * from './members';
 export * from './money';
-export * from './places';
 export * from './play';
 export * from './rankings';
 export * from './refusals/refusal';

@@ -1,1 +1,3 @@
-export {};
+export * from './points';
+export * from './ranks';
+export * from './standings';

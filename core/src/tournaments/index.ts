@@ -1,1 +1,4 @@
-export {};
+export * from './draw';
+export * from './progress';
+export * from './sheet-games';
+export * from './squads';

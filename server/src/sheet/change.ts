@@ -4,6 +4,7 @@ import type { Change } from '../db';
 import { logMoves, publishDiffs, tellMoved } from './announce';
 import { loadSheets, onlySheet } from './load';
 import { saveSheet } from './save';
+import { syncTournamentState } from './tournament-state';
 
 export type SheetRule = (sheet: MatchdaySheet) => MatchdaySheet | Promise<MatchdaySheet>;
 
@@ -25,7 +26,7 @@ export async function changeSheet(change: Change, id: string, rule: SheetRule = 
     ...spotMovesBetween(settled, after),
   ]);
   await tellMoved(change, stored, after);
-  return after;
+  return syncTournamentState(change, stored, after);
 }
 
 /** Locks are taken in one order everywhere: the group, then its matchdays, then a tournament. */
