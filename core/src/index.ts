@@ -1,6 +1,7 @@
 export * from './limits';
 export * from './members';
 export * from './money';
+export * from './plan';
 export * from './play';
 export * from './rankings';
 export * from './refusals/refusal';

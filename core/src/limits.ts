@@ -9,6 +9,7 @@ export const limits = {
   photoBytes: 20 * 1024 * 1024,
   photoPixels: 60_000_000,
   jsonBytes: 100_000,
+  amountMinorUnits: 99_999_999_999,
   signInCodeLength: 6,
   inviteCodeLength: 6,
   skill: { min: 1, max: 10 },

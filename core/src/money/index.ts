@@ -1,1 +1,4 @@
+export * from './format';
+export * from './months';
+export * from './parse';
 export * from './units';

@@ -1,2 +1,3 @@
 export { UpgradePrompt } from './components/UpgradePrompt';
 export { PlanSection } from './components/PlanSection';
+export { usePlan } from './hooks';

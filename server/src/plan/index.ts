@@ -1,3 +1,8 @@
-import type { Routes } from '../http';
-
-export const planRoutes: Routes = () => {};
+export {
+  assertMemberCapacity,
+  assertTournamentCapacity,
+  consumeMatchdayQuota,
+  hasMatchdayQuota,
+} from './limits';
+export { buildMemberCountSql, buildPlanSql } from './queries';
+export { planRoutes } from './routes';

@@ -1,3 +1,4 @@
+export { AmountField, amountString } from './AmountField';
 export { Field, Input, PickerButton } from './Field';
 export { DateTimeField, SegmentedField, StepperField, TextField, ToggleField } from './fields';
 export { FormScreen, FormSheet, SubmitButton } from './frames';

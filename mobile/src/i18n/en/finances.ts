@@ -1,1 +1,4 @@
-export const finances = {} as const;
+export const finances = {
+  amountPreview: "That's {{amount}}.",
+  amountCurrency: 'In {{currency}}.',
+} as const;

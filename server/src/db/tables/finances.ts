@@ -4,8 +4,10 @@ import type { Timestamp } from './columns';
 
 export type FinanceTables = {
   dues: { membershipId: string; month: string; groupId: string; amount: number };
+  duesCheckpoints: { groupId: string; firstOpenMonth: string };
   duesPayments: {
     id: Generated<string>;
+    sequence: GeneratedAlways<number>;
     groupId: string;
     membershipId: string;
     month: string;
@@ -13,6 +15,7 @@ export type FinanceTables = {
     method: string;
     receiptId: string | null;
     state: PaymentState;
+    rejectionReason: Generated<string>;
     confirmedBy: string | null;
     confirmedAt: Timestamp | null;
     createdAt: Timestamp;
