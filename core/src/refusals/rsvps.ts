@@ -1,4 +1,15 @@
 export const rsvpRefusals = {
   rsvp_closed: [409, 'Answers are closed for this matchday.'],
   spots_full: [409, "The game filled up first. You're number {{position}} on the waitlist."],
+  not_confirmed: [409, 'That is only for a player who has a spot in this game.'],
+  check_in_off: [409, "This group doesn't use check-in."],
+  check_in_early: [409, 'Check-in opens {{time}}.'],
+  check_in_closed: [409, 'Check-in is closed for this matchday.'],
+  roster_closed: [409, 'That can only be done after the teams are locked and before the finish.'],
+  roster_unknown_team: [404, "That team isn't part of this matchday."],
+  roster_not_on_team: [409, "That player isn't on a team."],
+  roster_already_on_team: [409, 'That player is on a team already.'],
+  no_show_has_events: [409, 'That player has a goal, assist or tackle here. Undo it first.'],
+  nobody_to_remind: [409, 'Everyone who is on Fullside has answered.'],
+  reminded_recently: [429, 'They were reminded a short while ago. You can ask again {{time}}.'],
 } as const;

@@ -19,6 +19,18 @@ export function withoutRsvp<Sheet extends MatchdaySheet>(
   return { ...sheet, confirmed: others(confirmed), waitlist: others(waitlist), out: others(out) };
 }
 
+/** Merges `fields` into a player's RSVP without changing its list or position. */
+export function updateRsvp(sheet: MatchdaySheet, membershipId: string, fields: Partial<Rsvp>) {
+  const updateList = (list: Rsvp[]) =>
+    list.map((rsvp) => (rsvp.membershipId === membershipId ? { ...rsvp, ...fields } : rsvp));
+  return {
+    ...sheet,
+    confirmed: updateList(sheet.confirmed),
+    waitlist: updateList(sheet.waitlist),
+    out: updateList(sheet.out),
+  };
+}
+
 /** A fresh answer at the back of the line. */
 export function newRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, now: Date): Rsvp {
   return {

@@ -1,4 +1,6 @@
 export * from './answer';
+export * from './check-in';
 export * from './moves';
+export * from './reminders';
 export * from './settle';
 export * from './standing';
