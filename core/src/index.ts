@@ -6,6 +6,7 @@ export * from './play';
 export * from './rankings';
 export * from './refusals/refusal';
 export * from './results';
+export * from './roster';
 export * from './scheduling';
 export * from './spots';
 export * from './teams';

@@ -30,3 +30,6 @@ export function findPlayer(
 ) {
   return players.find((player) => player.membershipId === membershipId);
 }
+
+export const countFreeSpots = ({ spotLimit, confirmed }: MatchdaySheet) =>
+  Math.max(0, spotLimit - confirmed.length);

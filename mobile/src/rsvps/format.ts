@@ -1,0 +1,52 @@
+import {
+  formatInZone,
+  formatKickoff,
+  listPresentPlayers,
+  toMs,
+  toWallTime,
+  type Instant,
+} from '@fullside/core';
+import type { Matchday } from '@fullside/core/wire';
+import { millisecondsInDay } from 'date-fns/constants';
+import { i18n } from '../i18n';
+import { getDeviceTimeZone } from '../lib';
+
+type OptionalText = string | false | null | undefined;
+
+export const joinParts = (parts: OptionalText[], separator = ' · ') =>
+  parts.filter(Boolean).join(separator);
+
+function countCalendarDays(from: Instant, to: Instant, timeZone: string) {
+  const getDateMs = (instant: Instant) => toMs(toWallTime(instant, timeZone).date);
+  return (getDateMs(to) - getDateMs(from)) / millisecondsInDay;
+}
+
+/** "Mon 20:00", with the date added when the weekday alone would be ambiguous. */
+export function formatShortTime(instant: Instant, timeZone: string, now: Date) {
+  return Math.abs(countCalendarDays(now, instant, timeZone)) < 7
+    ? formatInZone(instant, timeZone, 'EEE HH:mm')
+    : formatKickoff(instant, timeZone);
+}
+
+export function formatRelativeDay({ startsAt, timeZone }: Matchday, now: Date) {
+  const dayCount = countCalendarDays(now, startsAt, timeZone);
+  if (dayCount < 0) return i18n.t('rsvps.daysAgo', { count: -dayCount });
+  if (dayCount === 0) return i18n.t('rsvps.today');
+  if (dayCount === 1) return i18n.t('rsvps.tomorrow');
+  return i18n.t('rsvps.inDays', { count: dayCount });
+}
+
+/** "Lisbon time", or null when the kickoff reads the same in the device's time zone. */
+export function formatZoneNote({ startsAt, timeZone }: Matchday) {
+  if (formatKickoff(startsAt, timeZone) === formatKickoff(startsAt, getDeviceTimeZone()))
+    return null;
+  return i18n.t('rsvps.zoneNote', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
+}
+
+/** "8 of 10 in" while answers are open, and "10 playing" once there are teams. */
+export function formatPlayerCount({ confirmed, spotLimit, teams }: Matchday) {
+  if (teams.length === 0)
+    return i18n.t('rsvps.meter.taken', { count: confirmed.length, limit: spotLimit });
+  const players = teams.flatMap((team) => listPresentPlayers({ confirmed }, team));
+  return i18n.t('rsvps.meter.playing', { count: players.length });
+}
