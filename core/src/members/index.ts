@@ -1,1 +1,4 @@
-export {};
+export * from './invite-code';
+export * from './names';
+export * from './release-spot';
+export * from './time-zone';

@@ -1,4 +1,4 @@
-import type { Group, ListedGroup } from '@fullside/core/wire';
+import type { Group, ListedGroup, Membership } from '@fullside/core/wire';
 import { useQuery } from '@tanstack/react-query';
 import { api, queryKeys } from '../api';
 import { createCacheSeeder } from '../sync';
@@ -22,4 +22,11 @@ export const useGroup = (groupId: string) =>
   useQuery({
     queryKey: queryKeys.group(groupId),
     queryFn: () => api.get<Group>(`/groups/${groupId}`),
+  });
+
+/** The group's active members, sorted by name. Excludes guests. */
+export const useMembers = (groupId: string) =>
+  useQuery({
+    queryKey: queryKeys.members(groupId),
+    queryFn: () => api.get<Membership[]>(`/groups/${groupId}/members`),
   });

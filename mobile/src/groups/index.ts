@@ -2,4 +2,4 @@ export { JoinScreen } from './components/JoinScreen';
 export { NewGroupScreen } from './components/NewGroupScreen';
 export { PendingClaims } from './components/PendingClaims';
 export { GroupTab } from './components/GroupTab';
-export { useGroup, useGroups } from './hooks';
+export { useGroup, useGroups, useMembers } from './hooks';

@@ -1,44 +1,62 @@
 import { toDecimal } from '@fullside/core';
-import type { Group } from '@fullside/core/wire';
-import { sql } from 'kysely';
+import type { Group, ListedGroup } from '@fullside/core/wire';
+import { sql, type InferResult } from 'kysely';
+import type { Context } from '../context';
 import type { Db } from '../db';
+import { buildBalanceSql } from '../finances';
+import { nextMatchdays } from '../matchdays';
+import { buildMemberCountSql, buildPlanSql } from '../plan';
+import { seenBy } from '../sheet';
 
-const activeMembers = sql`from memberships where group_id = g.id and active and guest_of is null`;
+const regularCountSql = sql<number>`(
+  select count(*) from memberships where group_id = g.id and active and is_regular)`;
 
-/** The user's groups as each shows to them, or just one of these. */
-export async function readGroups(
-  db: Db,
-  now: Date,
-  userId: string,
-  groupId?: string,
-): Promise<Group[]> {
-  const all = db
+function selectGroups(db: Db, now: Date, userId: string) {
+  return db
     .selectFrom('groups as g')
-    .innerJoin('memberships as m', 'm.groupId', 'g.id')
+    .innerJoin('memberships as viewer', 'viewer.groupId', 'g.id')
     .selectAll('g')
     .select([
-      'm.id as membershipId',
-      'm.role',
-      sql<number>`(select count(*) ${activeMembers})`.as('memberCount'),
-      sql<number>`(select count(*) ${activeMembers} and is_regular)`.as('regularCount'),
-      sql<boolean>`exists (select from subscriptions where group_id = g.id and expires_at > ${now})`.as(
-        'isPro',
-      ),
-      sql<number>`(select coalesce(sum(case kind when 'income' then amount else -amount end), 0)
-        from ledger_entries where group_id = g.id and void_reason is null)`.as('balance'),
+      'viewer.id as membershipId',
+      'viewer.role',
+      buildMemberCountSql('g.id').as('memberCount'),
+      regularCountSql.as('regularCount'),
+      buildPlanSql('g.id', now).as('plan'),
+      buildBalanceSql('g.id').as('balance'),
     ])
-    .where('m.userId', '=', userId)
-    .where('m.active', '=', true)
-    .orderBy('g.name');
-  const rows = await (groupId ? all.where('g.id', '=', groupId) : all).execute();
+    .where('viewer.userId', '=', userId)
+    .where('viewer.active', '=', true);
+}
 
-  return rows.map(({ membershipId, role, isPro, ...group }) => ({
+type GroupRow = InferResult<ReturnType<typeof selectGroups>>[number];
+
+function toGroup({ membershipId, role, ...group }: GroupRow): Group {
+  return {
     ...group,
     monthlyDues: toDecimal(group.monthlyDues, group.currency),
     balance: toDecimal(group.balance, group.currency),
     inviteCode: role === 'admin' ? group.inviteCode : null,
-    plan: isPro ? 'pro' : 'free',
     createdAt: group.createdAt.toISOString(),
     viewer: { membershipId, role },
-  }));
+  };
+}
+
+export async function readGroup(db: Db, now: Date, userId: string, groupId: string) {
+  return toGroup(
+    await selectGroups(db, now, userId).where('g.id', '=', groupId).executeTakeFirstOrThrow(),
+  );
+}
+
+export async function listGroups(context: Context, userId: string): Promise<ListedGroup[]> {
+  const rows = await selectGroups(context.db, context.clock.now(), userId)
+    .orderBy('g.name')
+    .execute();
+  const sheets = await nextMatchdays(
+    context,
+    rows.map(({ id }) => id),
+  );
+  return rows.map(toGroup).map((group) => {
+    const sheet = sheets.find(({ groupId }) => groupId === group.id);
+    return { ...group, nextMatchday: sheet ? seenBy(group.viewer, sheet) : null };
+  });
 }

@@ -1,27 +1,22 @@
-import { randomInt } from 'node:crypto';
-import { limits, Refusal } from '@fullside/core';
-import { Group, IdParams, JoinBody, ListedGroup, NewGroup } from '@fullside/core/wire';
-import type { Db } from '../db';
+import {
+  Done,
+  done,
+  Group,
+  GroupChanges,
+  IdParams,
+  ListedGroup,
+  NewGroup,
+} from '@fullside/core/wire';
 import { write, type Routes } from '../http';
-import { nextMatchdays } from '../matchdays';
-import { seenBy } from '../sheet';
-import { readGroups } from './queries';
+import { createGroup } from './create';
+import { deleteGroup } from './delete';
+import { inviteRoutes } from './invite-routes';
+import { listGroups, readGroup } from './queries';
+import { updateGroup } from './update';
 
-const codeCharacters = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const newInviteCode = () =>
-  Array.from(
-    { length: limits.inviteCodeLength },
-    () => codeCharacters[randomInt(codeCharacters.length)],
-  ).join('');
-
-async function readGroup(db: Db, now: Date, userId: string, groupId: string) {
-  const [group] = await readGroups(db, now, userId, groupId);
-  if (!group) throw new Refusal('not_found');
-  return group;
-}
-
-export const groupRoutes: Routes = (app) => {
+export const groupRoutes: Routes = async (app) => {
   const { context } = app;
+  await inviteRoutes(app);
 
   app.get(
     '/groups',
@@ -32,17 +27,16 @@ export const groupRoutes: Routes = (app) => {
         response: { 200: ListedGroup.array() },
       },
     },
-    async ({ caller }) => {
-      const groups = await readGroups(context.db, context.clock.now(), caller.userId);
-      const sheets = await nextMatchdays(
-        context,
-        groups.map(({ id }) => id),
-      );
-      return groups.map((group) => {
-        const sheet = sheets.find(({ groupId }) => groupId === group.id);
-        return { ...group, nextMatchday: sheet ? seenBy(group.viewer, sheet) : null };
-      });
+    ({ caller }) => listGroups(context, caller.userId),
+  );
+
+  app.post(
+    '/groups',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'Create a group', body: NewGroup, response: { 200: Group } },
     },
+    ({ caller, body }, reply) => write(reply, (change) => createGroup(change, caller.userId, body)),
   );
 
   app.get(
@@ -54,42 +48,34 @@ export const groupRoutes: Routes = (app) => {
     ({ caller, params }) => readGroup(context.db, context.clock.now(), caller.userId, params.id),
   );
 
-  app.post(
-    '/groups',
+  app.patch(
+    '/groups/:id',
     {
-      config: { access: 'signedIn' },
-      schema: { summary: 'Create a group', body: NewGroup, response: { 200: Group } },
+      config: { access: 'admin' },
+      schema: {
+        summary: "Change a group's settings",
+        params: IdParams,
+        body: GroupChanges,
+        response: { 200: Group },
+      },
     },
-    ({ caller: { userId }, body }, reply) =>
-      write(reply, async ({ db, now }) => {
-        const { id } = await db
-          .insertInto('groups')
-          .values({ ...body, inviteCode: newInviteCode(), createdAt: now })
-          .returning('id')
-          .executeTakeFirstOrThrow();
-        await db
-          .insertInto('memberships')
-          .values({ groupId: id, userId, role: 'admin', joinedAt: now })
-          .execute();
-        return readGroup(db, now, userId, id);
+    ({ caller, params, body }, reply) =>
+      write(reply, async (change) => {
+        await updateGroup(change, params.id, body);
+        return readGroup(change.db, change.now, caller.userId, params.id);
       }),
   );
 
-  app.post(
-    '/groups/join',
+  app.delete(
+    '/groups/:id',
     {
-      config: { access: 'signedIn' },
-      schema: { summary: 'Join a group by its code', body: JoinBody, response: { 200: Group } },
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Delete a group with everything in it',
+        params: IdParams,
+        response: { 200: Done },
+      },
     },
-    ({ caller: { userId }, body }, reply) =>
-      write(reply, async ({ db, now }) => {
-        const { id } = await db
-          .selectFrom('groups')
-          .select('id')
-          .where('inviteCode', '=', body.code.toUpperCase())
-          .executeTakeFirstOrThrow();
-        await db.insertInto('memberships').values({ groupId: id, userId, joinedAt: now }).execute();
-        return readGroup(db, now, userId, id);
-      }),
+    ({ params }, reply) => write(reply, (change) => deleteGroup(change, params.id).then(done)),
   );
 };

@@ -1,3 +1,5 @@
-import type { Routes } from '../http';
-
-export const memberRoutes: Routes = () => {};
+export { reactivateMember } from './add';
+export { createClaim } from './claims';
+export { listActiveMembers } from './queries';
+export { removeMember } from './remove';
+export { memberRoutes } from './routes';

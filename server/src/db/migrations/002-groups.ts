@@ -39,9 +39,12 @@ create table claims (
   group_id uuid not null references groups on delete cascade,
   user_id uuid not null references users on delete cascade,
   membership_id uuid not null references memberships on delete cascade,
+  declined boolean not null default false,
   created_at timestamptz not null,
   unique (user_id, group_id)
 );
+create index on claims (group_id);
+create index on claims (membership_id);
 
 create view players as
 select m.*, coalesce(u.display_name, m.name) as display_name, u.photo_id, u.email

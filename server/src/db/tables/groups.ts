@@ -48,6 +48,8 @@ export type GroupTables = {
     groupId: string;
     userId: string;
     membershipId: string;
+    /** A declined claim is kept until the claimant has seen the answer. */
+    declined: Generated<boolean>;
     createdAt: Timestamp;
   };
   photos: {
