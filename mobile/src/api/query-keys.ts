@@ -12,6 +12,8 @@ const defineMatchdayKey = (segment: string) => (matchdayId: string) => [
 export const queryKeys = {
   me: ['me'],
   inbox: ['inbox'],
+  pushRegistration: ['pushRegistration'],
+  notificationPermission: ['notificationPermission'],
   groups: ['groups'],
   invite: (code: string) => ['invite', code],
   photo: (path: string) => ['photo', path],

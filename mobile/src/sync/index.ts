@@ -12,3 +12,4 @@ export {
   type OptimisticMatchday,
 } from './hooks';
 export { createCacheSeeder } from './cache-seeder';
+export { subscribeToSocketMessages } from './messages';

@@ -2,7 +2,7 @@ import { IdParams } from '@fullside/core/wire';
 import type { TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import { renderMail } from '../mail';
-import { wordNotice } from './texts';
+import { renderNotice } from './texts';
 
 type Channel = 'mailedAt' | 'pushedAt';
 
@@ -26,7 +26,7 @@ async function mailNotice(context: Context, payload: unknown) {
   const notice = await findUndelivered(context, payload, 'mailedAt');
   if (!notice?.emailNotices) return;
 
-  const { title, body, path } = wordNotice(notice);
+  const { title, body, path } = renderNotice(notice);
   const { publicUrl } = context.settings;
   const footer = { label: 'Turn these mails off', url: `${publicUrl}/account` };
   await context.mail.send({
@@ -54,7 +54,7 @@ async function pushNotice(context: Context, payload: unknown) {
     .where('userId', '=', notice.userId)
     .execute();
   for (const { token } of devices)
-    await push.send(token, { noticeId: notice.id, ...wordNotice(notice) });
+    await push.send(token, { noticeId: notice.id, ...renderNotice(notice) });
   if (devices.length > 0) await markDelivered(context, notice.id, 'pushedAt');
 }
 

@@ -1,6 +1,15 @@
-import { DeviceBody, Done, done, Inbox, MarkReadBody, PageQuery } from '@fullside/core/wire';
+import {
+  DeviceBody,
+  Done,
+  done,
+  IdParams,
+  Inbox,
+  MarkReadBody,
+  Notice,
+  PageQuery,
+} from '@fullside/core/wire';
 import { write, type Routes } from '../http';
-import { markRead, readInbox } from './inbox';
+import { markRead, readInbox, readNotice } from './inbox';
 
 export const noticeRoutes: Routes = (app) => {
   app.get(
@@ -14,6 +23,15 @@ export const noticeRoutes: Routes = (app) => {
       },
     },
     ({ caller, query }) => readInbox(app.context.db, caller.userId, query.cursor),
+  );
+
+  app.get(
+    '/notices/:id',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'One of your notices', params: IdParams, response: { 200: Notice } },
+    },
+    ({ caller, params }) => readNotice(app.context.db, caller.userId, params.id),
   );
 
   app.post(

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { emitSocketMessage } from '../messages';
 import { subscribeToGroup } from '../socket';
 import { getStaleKeys } from '../stale-keys';
 
@@ -9,6 +10,7 @@ export function GroupListener({ groupId }: { groupId: string }) {
   useEffect(
     () =>
       subscribeToGroup(groupId, (message) => {
+        emitSocketMessage(message);
         for (const queryKey of getStaleKeys(message))
           void queryClient.invalidateQueries({ queryKey });
       }),

@@ -46,7 +46,7 @@ type StoredNotice = {
 };
 
 /** The words and the link of a notice, the same in the inbox, a push and a mail. */
-export function wordNotice({ kind, params, groupId, matchdayId }: StoredNotice) {
+export function renderNotice({ kind, params, groupId, matchdayId }: StoredNotice) {
   const { page = '' } = noticeTexts[kind as NoticeKind];
   return {
     title: i18n.t(`${kind}.title`, { replace: params }),

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { Button, Callout } from '../../components/ui';
+import { useNotificationPermission } from '../hooks';
+
+export function PermissionCallout() {
+  const { t } = useTranslation();
+  const { permission, requestPermission } = useNotificationPermission();
+  if (!permission || permission === 'granted') return null;
+  return (
+    <Callout
+      icon="notifications-off-outline"
+      title={t('notices.permissionTitle')}
+      text={t('notices.permissionBody')}
+    >
+      <Button
+        compact
+        label={t('notices.turnOn')}
+        onPress={() =>
+          permission === 'blocked' ? void Linking.openSettings() : requestPermission()
+        }
+      />
+    </Callout>
+  );
+}
