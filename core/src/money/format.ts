@@ -21,3 +21,10 @@ function getFormatter(currency: string) {
 export const formatMoney = (decimal: string, currency: string) =>
   // A double represents every decimal of up to 15 digits without changing it.
   getFormatter(currency).format(Number(decimal));
+
+/** Formats a wire decimal for a narrow cell, without a currency or a zero fraction: "1,500". */
+export function formatShortAmount(decimal: string) {
+  const [integer = '', fraction = ''] = decimal.split('.');
+  const grouped = integer.replace(/\B(?=(\d{3})+$)/g, ',');
+  return Number(fraction) === 0 ? grouped : `${grouped}.${fraction}`;
+}

@@ -1,3 +1,5 @@
+export * from './categories';
+export * from './dues';
 export * from './format';
 export * from './months';
 export * from './parse';

@@ -6,5 +6,13 @@ export const financeRefusals = {
   amount_not_integer: [400, '{{currency}} amounts have no decimals.'],
   amount_too_precise: [400, '{{currency}} amounts have {{digitCount}} decimals at most.'],
   amount_too_large: [400, 'That amount is too large.'],
+  dues_month_invalid: [400, 'Dues can be paid for {{firstMonth}} to {{currentMonth}}.'],
+  payer_only: [403, 'Only the player who paid can add a receipt.'],
+  nothing_due: [409, "There's nothing to pay for {{month}}."],
+  payment_exists: [409, 'A payment for {{month}} is already pending or confirmed.'],
+  payment_confirmed: [409, 'That payment is confirmed. To undo it, void its line in the ledger.'],
+  payment_rejected: [409, 'That payment has been rejected.'],
+  payment_not_confirmed: [409, 'Confirm the payment first.'],
+  receipt_final: [409, "The receipt of a confirmed payment can't be replaced."],
   merge_both_paid: [409, 'Both have a payment for {{month}}. Reject or void one of them first.'],
 } as const;

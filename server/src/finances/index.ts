@@ -1,7 +1,4 @@
-import type { Routes } from '../http';
-
 export { freezePastDues } from './dues-terms';
 export { deleteReceiptsOfUser, mergeDues } from './members';
+export { financeRoutes } from './routes';
 export { buildBalanceSql, hasRecordedMoney } from './totals';
-
-export const financeRoutes: Routes = () => {};

@@ -16,3 +16,15 @@ export async function hasRecordedMoney(db: Db, groupId: string) {
   `.execute(db);
   return rows.length > 0;
 }
+
+/** Largest total first. Voided entries are excluded. */
+export const readCategoryTotals = (db: Db, groupId: string) =>
+  db
+    .selectFrom('ledgerEntries')
+    .select(({ fn }) => ['kind', 'category', fn.sum<number>('amount').as('total')])
+    .where('groupId', '=', groupId)
+    .where('voidReason', 'is', null)
+    .groupBy(['kind', 'category'])
+    .orderBy('total', 'desc')
+    .orderBy('category')
+    .execute();

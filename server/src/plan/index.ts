@@ -1,3 +1,4 @@
+export { grantPro } from './grant';
 export {
   assertMemberCapacity,
   assertTournamentCapacity,

@@ -31,7 +31,8 @@ create table dues_payments (
   confirmed_at timestamptz,
   created_at timestamptz not null
 );
-create index on dues_payments (group_id, month);
+create index on dues_payments (group_id, state);
+create index on dues_payments (membership_id, month);
 create unique index on dues_payments (membership_id, month) where state <> 'rejected';
 
 create table ledger_entries (
