@@ -1,24 +1,21 @@
-import type { EventType } from '../vocabulary';
-import type { Team } from '../wire';
+import type {
+  AddFixtureBody,
+  EventBody,
+  FinishFixtureBody,
+  LockBody,
+  QueuedBody,
+  StartFixtureBody,
+  StartMatchdayBody,
+  Team,
+} from '../wire';
 
 /** Everything from Lock to Finish. Each is one request: its path's ids, and its body. */
 export type PlayAction =
-  | { type: 'lock'; body: { teams?: Team[] } }
-  | { type: 'start'; body: { fixtureIds?: string[] } }
-  | { type: 'addFixture'; body: { id?: string; homeTeamId: string; awayTeamId: string } }
-  | { type: 'startFixture'; fixtureId: string; body?: object }
-  | { type: 'finishFixture'; fixtureId: string; body?: { winnerTeamId?: string } }
-  | {
-      type: 'putEvent';
-      fixtureId: string;
-      eventId: string;
-      body: {
-        type: EventType;
-        playerId?: string | null;
-        teamId?: string;
-        assistId?: string | null;
-        minute?: number | null;
-      };
-    }
-  | { type: 'deleteEvent'; fixtureId: string; eventId: string; body?: object }
-  | { type: 'finish'; body?: object };
+  | { type: 'lock'; body: Omit<LockBody, 'teams'> & { teams?: Team[] } }
+  | { type: 'start'; body: StartMatchdayBody }
+  | { type: 'addFixture'; body: AddFixtureBody }
+  | { type: 'startFixture'; fixtureId: string; body?: StartFixtureBody }
+  | { type: 'finishFixture'; fixtureId: string; body?: FinishFixtureBody }
+  | { type: 'putEvent'; fixtureId: string; eventId: string; body: EventBody }
+  | { type: 'deleteEvent'; fixtureId: string; eventId: string; body?: QueuedBody }
+  | { type: 'finish'; body?: QueuedBody };

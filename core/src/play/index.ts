@@ -1,10 +1,6 @@
-import type { MatchdaySheet } from '../wire';
-import type { PlayAction } from './actions';
-
 export * from './actions';
-
-export declare function applyPlay<Sheet extends MatchdaySheet>(
-  sheet: Sheet,
-  action: PlayAction,
-  now: Date,
-): Sheet;
+export * from './clock';
+export * from './matchups';
+export * from './reducer';
+export * from './selectors';
+export { assertTeamsEditable } from './lock';

@@ -1,1 +1,3 @@
-export {};
+export * from './balance';
+export * from './build';
+export * from './rating';

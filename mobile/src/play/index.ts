@@ -1,2 +1,3 @@
 export { GamesScreen } from './components/GamesScreen';
 export { LiveScreen } from './components/LiveScreen';
+export { useMatchdayControls } from './controls';

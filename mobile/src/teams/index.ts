@@ -1,1 +1,2 @@
 export { TeamsScreen } from './components/TeamsScreen';
+export { useRatings } from './hooks';

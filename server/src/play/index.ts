@@ -1,5 +1,4 @@
 import type { Context } from '../context';
-import type { Routes } from '../http';
 
-export const playRoutes: Routes = () => {};
+export { playRoutes } from './routes';
 export async function remindAdminsOfUnfinishedMatchdays(_context: Context) {}

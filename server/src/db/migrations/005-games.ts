@@ -23,6 +23,12 @@ create index on team_players (team_id);
 create index on team_players (membership_id);
 create index on team_players (group_id);
 
+-- The confirmed list that the stored teams were built from. Lock compares it with the current one.
+create table team_builds (
+  matchday_id uuid primary key references matchdays on delete cascade,
+  confirmed_ids uuid[] not null
+);
+
 create table fixtures (
   id uuid primary key,
   matchday_id uuid not null references matchdays on delete cascade,

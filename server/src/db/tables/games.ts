@@ -19,6 +19,7 @@ export type GameTables = {
     teamId: string;
     position: number;
   };
+  teamBuilds: { matchdayId: string; confirmedIds: string[] };
   fixtures: {
     id: string;
     matchdayId: string;

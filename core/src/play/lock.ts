@@ -1,0 +1,51 @@
+import { Refusal } from '../refusals/refusal';
+import { findPlayer } from '../spots';
+import {
+  assertEnoughPlayers,
+  concealRatings,
+  getSizeDifference,
+  getTeamPlayerIds,
+  hasConfirmedListChanged,
+} from '../teams';
+import { assertSquadSelection, usesSquads } from '../tournaments';
+import type { MatchdaySheet, Team } from '../wire';
+import { assertScheduled } from './guards';
+
+function validatePlayers(sheet: MatchdaySheet, teams: Team[], confirmedIds?: string[]) {
+  const playerIds = teams.flatMap(getTeamPlayerIds);
+  if (new Set(playerIds).size < playerIds.length) throw new Refusal('player_in_two_teams');
+
+  const sourceIds = confirmedIds ?? playerIds;
+  // A player who left the group since Build is in `confirmedIds`, and makes the teams stale.
+  const isUnknown = (id: string) => !findPlayer(sheet, id) && !confirmedIds?.includes(id);
+  if (playerIds.some(isUnknown)) throw new Refusal('unknown_player');
+  if (hasConfirmedListChanged(sheet, sourceIds) || playerIds.some((id) => !sourceIds.includes(id)))
+    throw new Refusal('teams_stale');
+}
+
+function validateBuiltTeams({ teamCount }: MatchdaySheet, teams: Team[]) {
+  if (teams.some(({ squadId }) => squadId !== null)) throw new Refusal('unknown_team');
+  if (teams.length !== teamCount) throw new Refusal('wrong_team_count', { teams: teamCount });
+  assertEnoughPlayers(teams.flatMap(getTeamPlayerIds).length, teamCount);
+  if (getSizeDifference(teams) > 1) throw new Refusal('teams_uneven');
+}
+
+export function assertTeamsEditable(sheet: MatchdaySheet) {
+  assertScheduled(sheet);
+  if (sheet.state !== 'open') throw new Refusal('teams_locked');
+}
+
+export function lockTeams<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  { teams = sheet.teams, confirmedIds }: { teams?: Team[]; confirmedIds?: string[] },
+): Sheet {
+  const isStored = teams.every(({ id }) => sheet.teams.some((stored) => stored.id === id));
+  if (sheet.state !== 'open' && isStored) return sheet;
+
+  assertTeamsEditable(sheet);
+  validatePlayers(sheet, teams, confirmedIds);
+  const squadIds = teams.map(({ squadId }) => squadId);
+  if (usesSquads(sheet)) assertSquadSelection(sheet, squadIds);
+  else validateBuiltTeams(sheet, teams);
+  return { ...sheet, state: 'locked', teams: teams.map((team) => concealRatings(sheet, team)) };
+}
