@@ -1,1 +1,4 @@
-export {};
+export * from './defaults';
+export * from './edit';
+export * from './kickoff';
+export * from './series';

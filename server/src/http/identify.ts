@@ -35,6 +35,9 @@ export async function identify(
         'membershipId', m.id, 'role', m.role, 'groupId', m.group_id, 'matchdayId', o.matchday_id)
       from (${owner}) o (group_id, matchday_id)
       join memberships m on m.group_id = o.group_id and m.user_id = t.user_id and m.active
+      -- A draft exists for admins only.
+      where m.role = 'admin'
+        or not exists (select from matchdays where id = o.matchday_id::uuid and state = 'draft')
     ) as member
     from tokens t
     where t.access_hash = ${hashToken(token)}

@@ -1,5 +1,4 @@
-import type { Context } from '../context';
-
+export { createMatchday } from './create';
 export { nextMatchdays } from './queries';
+export { createDueRecurringMatchdays } from './recurrence';
 export { matchdayRoutes } from './routes';
-export async function createDueRecurringMatchdays(_context: Context) {}

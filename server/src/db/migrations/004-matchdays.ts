@@ -1,13 +1,17 @@
 export const matchdays = /* sql */ `
--- A weekly repeat keeps its own date and wall time, so moving one game moves no other.
+-- A weekly repeat keeps its own date, wall time and details, so editing one game changes no other.
 create table series (
   id uuid primary key default gen_random_uuid(),
   group_id uuid not null references groups on delete cascade,
   last_date date not null,
   wall_time text not null,
+  venue text not null,
+  spot_limit int not null,
+  team_count int not null,
+  match_length_min int not null,
   active boolean not null default true
 );
-create index on series (last_date) where active;
+create index on series (group_id);
 
 create table matchdays (
   id uuid primary key default gen_random_uuid(),
@@ -21,6 +25,7 @@ create table matchdays (
   cover_photo_id uuid references photos on delete set null,
   tournament_id uuid references tournaments deferrable initially deferred,
   series_id uuid references series deferrable initially deferred,
+  series_date date,
   cancel_reason text,
   finished_at timestamptz,
   edited_at timestamptz,
@@ -31,7 +36,7 @@ create index on matchdays (group_id, starts_at);
 create index on matchdays (group_id) where state in ('draft', 'open', 'locked', 'live');
 create index on matchdays (finished_at) where state = 'finished' and not awards_announced;
 create index on matchdays (tournament_id) where tournament_id is not null;
-create index on matchdays (series_id) where series_id is not null;
+create index on matchdays (series_id, series_date) where series_id is not null;
 create index on matchdays (cover_photo_id) where cover_photo_id is not null;
 alter table memberships add foreign key (guest_of) references matchdays on delete cascade;
 

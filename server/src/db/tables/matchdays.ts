@@ -8,6 +8,10 @@ export type MatchdayTables = {
     groupId: string;
     lastDate: string;
     wallTime: string;
+    venue: string;
+    spotLimit: number;
+    teamCount: number;
+    matchLengthMin: number;
     active: Generated<boolean>;
   };
   matchdays: {
@@ -22,6 +26,8 @@ export type MatchdayTables = {
     coverPhotoId: string | null;
     tournamentId: string | null;
     seriesId: string | null;
+    /** The date that the series gave it, which stays when `startsAt` is edited. */
+    seriesDate: string | null;
     cancelReason: string | null;
     finishedAt: Timestamp | null;
     editedAt: Timestamp | null;

@@ -1,0 +1,34 @@
+import { addCalendarDays, toMs, toWallTime, type Instant } from '../time';
+import { resolveWallTime } from './kickoff';
+
+/** `lastDate` is the date that the series gave its latest matchday, even if that one was moved. */
+export type WeeklySeries = { lastDate: string; wallTime: string; timeZone: string };
+
+export type Occurrence = { date: string; startsAt: Date };
+
+const daysPerWeek = 7;
+const openingTime = '09:00';
+
+/** A series stops after this many consecutive matchdays without an RSVP. */
+export const maxUnansweredMatchdays = 2;
+
+/** The first occurrence after `lastDate` whose kickoff is later than `after`. */
+export function getNextOccurrence(series: WeeklySeries, after: Instant): Occurrence {
+  let date = series.lastDate;
+  let startsAt: Date;
+  do {
+    date = addCalendarDays(date, daysPerWeek);
+    startsAt = resolveWallTime({ date, time: series.wallTime }, series.timeZone);
+  } while (toMs(startsAt) <= toMs(after));
+  return { date, startsAt };
+}
+
+/**
+ * When the next matchday opens: 09:00 on the morning after the last one. A matchday that was
+ * postponed by a week or more does not delay the occurrences in between.
+ */
+export function getNextOpeningTime({ lastDate, timeZone }: WeeklySeries, lastStartsAt: Instant) {
+  const actualDate = toWallTime(lastStartsAt, timeZone).date;
+  const date = actualDate < addCalendarDays(lastDate, daysPerWeek) ? actualDate : lastDate;
+  return resolveWallTime({ date: addCalendarDays(date, 1), time: openingTime }, timeZone);
+}
