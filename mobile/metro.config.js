@@ -2,7 +2,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 // Rooted where Expo runs, so that any project which wraps the app can use this file as it is.
-module.exports = withNativeWind(getDefaultConfig(process.cwd()), {
+const config = getDefaultConfig(process.cwd());
+// The web build serves Skia's WebAssembly as one of its own assets.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
   input: require.resolve('./global.css'),
   // NativeWind's default of 14 would shrink every size, on phones only.
   inlineRem: 16,

@@ -1,8 +1,20 @@
 import { limits } from '../limits';
 import { Refusal } from '../refusals/refusal';
+import { searchable } from '../text';
 import { teamColors } from '../vocabulary';
-import type { MatchdaySheet, Team } from '../wire';
+import type { MatchdaySheet, NewTournament, Team } from '../wire';
 import { getUnplayedPairings, type TournamentSheet } from './sheet-games';
+
+/** Refuses a repeated name, a squad without players, or a player who is listed twice. */
+export function assertValidSquads(squads: NewTournament['teams']) {
+  const names = squads.map(({ name }) => searchable(name));
+  for (const [index, { name, membershipIds }] of squads.entries()) {
+    if (names.indexOf(searchable(name)) < index) throw new Refusal('squad_name_repeated', { name });
+    if (membershipIds.length === 0) throw new Refusal('squad_empty', { name });
+  }
+  const playerIds = squads.flatMap(({ membershipIds }) => membershipIds);
+  if (new Set(playerIds).size < playerIds.length) throw new Refusal('squad_player_repeated');
+}
 
 /** Whether the teams are squads. An open matchday whose tournament is over is an ordinary one. */
 export function usesSquads({ state, teams, tournament }: TournamentSheet) {

@@ -1,3 +1,1 @@
-import type { Routes } from '../http';
-
-export const rankingRoutes: Routes = () => {};
+export { rankingRoutes } from './routes';
