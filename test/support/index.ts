@@ -1,4 +1,5 @@
 export { createClient, createPhotoForm, sendRequest } from '@fullside/dev/server';
+export * from './finances';
 export * from './play';
 export * from './server-process';
 export * from './socket';
