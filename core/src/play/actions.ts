@@ -9,9 +9,11 @@ import type {
   Team,
 } from '../wire';
 
+export type LockOptions = Omit<LockBody, 'teams'> & { teams?: Team[] };
+
 /** Everything from Lock to Finish. Each is one request: its path's ids, and its body. */
 export type PlayAction =
-  | { type: 'lock'; body: Omit<LockBody, 'teams'> & { teams?: Team[] } }
+  | { type: 'lock'; body: LockOptions }
   | { type: 'start'; body: StartMatchdayBody }
   | { type: 'addFixture'; body: AddFixtureBody }
   | { type: 'startFixture'; fixtureId: string; body?: StartFixtureBody }

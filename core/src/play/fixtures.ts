@@ -15,10 +15,16 @@ import {
 
 const maxFixtureCount = 100;
 
-export function createFixture(id: string, matchup: Matchup): Fixture {
+export function createFixture(
+  id: string,
+  { homeTeamId, awayTeamId, pairingId, round }: Matchup,
+): Fixture {
   return {
     id,
-    ...matchup,
+    homeTeamId,
+    awayTeamId,
+    pairingId,
+    round,
     homeScore: 0,
     awayScore: 0,
     state: 'pending',

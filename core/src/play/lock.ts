@@ -3,23 +3,26 @@ import { findPlayer } from '../spots';
 import {
   assertEnoughPlayers,
   concealRatings,
+  getConfirmedIds,
   getSizeDifference,
   getTeamPlayerIds,
-  hasConfirmedListChanged,
+  hasSameIds,
 } from '../teams';
 import { assertSquadSelection, usesSquads } from '../tournaments';
 import type { MatchdaySheet, Team } from '../wire';
+import type { LockOptions } from './actions';
 import { assertScheduled } from './guards';
 
-function validatePlayers(sheet: MatchdaySheet, teams: Team[], confirmedIds?: string[]) {
-  const playerIds = teams.flatMap(getTeamPlayerIds);
+function validatePlayers(sheet: MatchdaySheet, playerIds: string[], confirmedIds: string[] = []) {
   if (new Set(playerIds).size < playerIds.length) throw new Refusal('player_in_two_teams');
-
-  const sourceIds = confirmedIds ?? playerIds;
   // A player who left the group since Build is in `confirmedIds`, and makes the teams stale.
-  const isUnknown = (id: string) => !findPlayer(sheet, id) && !confirmedIds?.includes(id);
+  const isUnknown = (id: string) => !findPlayer(sheet, id) && !confirmedIds.includes(id);
   if (playerIds.some(isUnknown)) throw new Refusal('unknown_player');
-  if (hasConfirmedListChanged(sheet, sourceIds) || playerIds.some((id) => !sourceIds.includes(id)))
+}
+
+function assertTeamsCurrent(sheet: MatchdaySheet, playerIds: string[], confirmedIds = playerIds) {
+  const hasUnconfirmedPlayer = playerIds.some((id) => !confirmedIds.includes(id));
+  if (hasUnconfirmedPlayer || !hasSameIds(getConfirmedIds(sheet), confirmedIds))
     throw new Refusal('teams_stale');
 }
 
@@ -37,13 +40,16 @@ export function assertTeamsEditable(sheet: MatchdaySheet) {
 
 export function lockTeams<Sheet extends MatchdaySheet>(
   sheet: Sheet,
-  { teams = sheet.teams, confirmedIds }: { teams?: Team[]; confirmedIds?: string[] },
+  { teams = sheet.teams, confirmedIds, allowStale }: LockOptions,
 ): Sheet {
   const isStored = teams.every(({ id }) => sheet.teams.some((stored) => stored.id === id));
   if (sheet.state !== 'open' && isStored) return sheet;
 
   assertTeamsEditable(sheet);
-  validatePlayers(sheet, teams, confirmedIds);
+  const playerIds = teams.flatMap(getTeamPlayerIds);
+  validatePlayers(sheet, playerIds, confirmedIds);
+  if (!allowStale) assertTeamsCurrent(sheet, playerIds, confirmedIds);
+
   const squadIds = teams.map(({ squadId }) => squadId);
   if (usesSquads(sheet)) assertSquadSelection(sheet, squadIds);
   else validateBuiltTeams(sheet, teams);

@@ -27,16 +27,26 @@ export function createMatchup(sheet: MatchdaySheet, sides: FixtureSides): Matchu
   };
 }
 
-/** The games that Start creates. */
-export function getOpeningMatchups(sheet: MatchdaySheet): Matchup[] {
-  if (usesSquads(sheet)) return getReadyPairings(sheet);
+/** Each pair of teams once. */
+export function getRoundRobin(sheet: MatchdaySheet): Matchup[] {
   return roundRobinOrder.flatMap(([homeIndex, awayIndex]) => {
     const home = sheet.teams[homeIndex];
     const away = sheet.teams[awayIndex];
     if (!home || !away) return [];
-    return { homeTeamId: home.id, awayTeamId: away.id, pairingId: null, round: null };
+    return createMatchup(sheet, { homeTeamId: home.id, awayTeamId: away.id });
   });
 }
+
+/** The games that Start creates. */
+export const getOpeningMatchups = (sheet: MatchdaySheet): Matchup[] =>
+  usesSquads(sheet) ? getReadyPairings(sheet) : getRoundRobin(sheet);
+
+/** The next game of the round robin or the tournament, if one is left. */
+export const findScheduledGame = (sheet: MatchdaySheet): Matchup | undefined =>
+  sheet.fixtures.find(({ state }) => state === 'pending') ?? getReadyPairings(sheet)[0];
+
+export const findPendingFixture = ({ fixtures }: MatchdaySheet, sides: FixtureSides) =>
+  fixtures.find((fixture) => fixture.state === 'pending' && hasSameSides(fixture, sides));
 
 /**
  * The id of two teams' first game: half of each team's random UUID. Two admins who both press

@@ -6,6 +6,7 @@ import { deleteEvent, putEvent } from './events';
 import {
   activateFixture,
   addFixture,
+  createFixture,
   finishFixture,
   refreshPendingPairings,
   startFixture,
@@ -81,7 +82,7 @@ export function applyPlay<Sheet extends MatchdaySheet>(
   return finalizeChange(sheet, next, now);
 }
 
-/** Enters or corrects a whole game in one step, and leaves its fixture done. */
+/** Enters or corrects a whole game in one step, and leaves it done. Starts a locked matchday. */
 export function applyFixtureResult<Sheet extends MatchdaySheet>(
   sheet: Sheet,
   fixtureId: string,
@@ -89,9 +90,23 @@ export function applyFixtureResult<Sheet extends MatchdaySheet>(
   now: Date,
 ): Sheet {
   assertScheduled(sheet);
-  let next = addFixture(sheet, { id: fixtureId, homeTeamId, awayTeamId });
+  let next = addFixture(startMatchday(sheet), { id: fixtureId, homeTeamId, awayTeamId });
   next = activateFixture(next, fixtureId, 'done', now);
   for (const body of events) next = putEvent(next, { fixtureId, eventId: body.id, body }, now);
   for (const eventId of deletedEventIds) next = deleteEvent(next, { fixtureId, eventId });
   return finalizeChange(sheet, finishFixture(next, fixtureId, winnerTeamId), now);
+}
+
+/** Turns a game that was recorded by mistake back into an unplayed one. */
+export function clearFixtureResult<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  fixtureId: string,
+  now: Date,
+): Sheet {
+  assertScheduled(sheet);
+  const fixture = requireFixture(sheet, fixtureId);
+  if (fixture.state === 'pending') return sheet;
+  const others = sheet.fixtures.filter((other) => other !== fixture);
+  const fixtures = [...others, createFixture(fixtureId, fixture)];
+  return finalizeChange(sheet, { ...sheet, fixtures }, now);
 }

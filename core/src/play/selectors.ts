@@ -1,5 +1,5 @@
 import { Refusal } from '../refusals/refusal';
-import { getTeamPlayerIds } from '../teams';
+import { getTeamPlayerIds, hasSameIds } from '../teams';
 import type { Fixture, MatchdaySheet, MatchEvent } from '../wire';
 
 export type FixtureSides = Pick<Fixture, 'homeTeamId' | 'awayTeamId'>;
@@ -25,7 +25,7 @@ export const findLiveFixture = ({ fixtures }: Pick<MatchdaySheet, 'fixtures'>) =
 export const getSideIds = ({ homeTeamId, awayTeamId }: FixtureSides) => [homeTeamId, awayTeamId];
 
 export const hasSameSides = (a: FixtureSides, b: FixtureSides) =>
-  getSideIds(a).sort().join() === getSideIds(b).sort().join();
+  hasSameIds(getSideIds(a), getSideIds(b));
 
 export const getOpponentId = ({ homeTeamId, awayTeamId }: FixtureSides, teamId: string) =>
   teamId === homeTeamId ? awayTeamId : homeTeamId;

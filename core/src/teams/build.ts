@@ -3,6 +3,9 @@ import type { MatchdaySheet, PlayerRating, Team, TeamInput } from '../wire';
 import type { TeamSplit } from './balance';
 import { getRating, getTeamStrength } from './rating';
 
+/** A team before Lock gives it an id. */
+export type DraftTeam = Omit<Team, 'id'>;
+
 const defaultNames: Record<TeamColor, string> = {
   orange: 'Orange',
   blue: 'Blue',
@@ -25,23 +28,31 @@ export const selectRatings = (ratings: readonly PlayerRating[], membershipIds: r
 export const toTeamInputs = (split: TeamSplit): TeamInput[] =>
   split.map((ids) => ({ players: ids.map((membershipId) => ({ membershipId })) }));
 
-/** Fills in the id, bib colour and name that an input omits, and computes each strength. */
+/** Fills in the bib colour and name that `input` omits, and computes the strength. */
+export function createDraftTeam(
+  input: TeamInput,
+  index: number,
+  ratings: readonly PlayerRating[],
+): DraftTeam {
+  const color = input.color ?? teamColors[index] ?? 'white';
+  return {
+    name: input.name ?? defaultNames[color],
+    color,
+    strength: getTeamStrength(ratings, getTeamPlayerIds(input)),
+    squadId: input.squadId ?? null,
+    players: input.players,
+  };
+}
+
 export function completeTeams(
   inputs: readonly TeamInput[],
   ratings: readonly PlayerRating[],
   createId: () => string,
 ): Team[] {
-  return inputs.map((input, index) => {
-    const color = input.color ?? teamColors[index] ?? 'white';
-    return {
-      id: input.id ?? createId(),
-      name: input.name ?? defaultNames[color],
-      color,
-      strength: getTeamStrength(ratings, getTeamPlayerIds(input)),
-      squadId: input.squadId ?? null,
-      players: input.players,
-    };
-  });
+  return inputs.map((input, index) => ({
+    id: input.id ?? createId(),
+    ...createDraftTeam(input, index, ratings),
+  }));
 }
 
 /** Removes what would reveal one player's rating: the order of dealing, and a one-player sum. */
@@ -56,15 +67,8 @@ export function concealRatings({ players }: Pick<MatchdaySheet, 'players'>, team
   };
 }
 
-export function hasConfirmedListChanged(
-  sheet: Pick<MatchdaySheet, 'confirmed'>,
-  previousIds: readonly string[],
-) {
-  const currentIds = getConfirmedIds(sheet);
-  return (
-    currentIds.length !== previousIds.length || currentIds.some((id) => !previousIds.includes(id))
-  );
-}
+export const hasSameIds = (a: readonly string[], b: readonly string[]) =>
+  [...a].sort().join() === [...b].sort().join();
 
 /** The difference in players between the largest and the smallest team. */
 export function getSizeDifference(teams: readonly Pick<Team, 'players'>[]) {

@@ -37,6 +37,7 @@ export const LockBody = optionalBody({
     .array(id)
     .optional()
     .describe('The confirmed list when `teams` was built. Defaults to the players of `teams`.'),
+  allowStale: z.boolean().optional().describe('Keeps `teams` although the confirmed list changed.'),
   queued,
 });
 export type LockBody = z.infer<typeof LockBody>;

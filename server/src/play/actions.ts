@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 import {
   applyFixtureResult,
   applyPlay,
+  clearFixtureResult,
   getOpeningMatchups,
   Refusal,
+  requireFixture,
   type PlayAction,
 } from '@fullside/core';
 import type { FixtureResultBody, StartMatchdayBody } from '@fullside/core/wire';
@@ -69,4 +71,12 @@ export async function saveFixtureResult(
   });
   await recordUndoneEvents(change.db, fixtureId, body.deletedEventIds);
   return matchday;
+}
+
+export function deleteFixtureResult(change: Change, member: Member, fixtureId: string) {
+  return changeGames(change, member, async (sheet) => {
+    const eventIds = requireFixture(sheet, fixtureId).events.map(({ id }) => id);
+    await recordUndoneEvents(change.db, fixtureId, eventIds);
+    return clearFixtureResult(sheet, fixtureId, change.now);
+  });
 }

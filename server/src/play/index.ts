@@ -1,4 +1,2 @@
-import type { Context } from '../context';
-
+export { remindAdminsOfUnfinishedMatchdays } from './reminders';
 export { playRoutes } from './routes';
-export async function remindAdminsOfUnfinishedMatchdays(_context: Context) {}

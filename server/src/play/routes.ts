@@ -2,39 +2,21 @@ import { randomUUID } from 'node:crypto';
 import {
   AddFixtureBody,
   BuildTeamsBody,
-  EventBody,
-  EventParams,
-  FinishFixtureBody,
   FixtureParams,
   FixtureResultBody,
   IdParams,
   LockBody,
-  Matchday,
   PlayerRatings,
   QueuedBody,
-  StartFixtureBody,
   StartMatchdayBody,
 } from '@fullside/core/wire';
 import { write, type Routes } from '../http';
 import { readSheet, seenBy } from '../sheet';
-import {
-  deleteEvent,
-  finishMatchday,
-  performAction,
-  putEvent,
-  saveFixtureResult,
-  startMatchday,
-} from './actions';
+import { finishMatchday, performAction, saveFixtureResult, startMatchday } from './actions';
+import { fixtureRoutes } from './fixture-routes';
 import { loadRatings } from './ratings';
+import { defineAdminWrite } from './route-options';
 import { buildTeams, lockTeams } from './teams';
-
-/** The options of an admin-only route that replies with the changed matchday. */
-function defineAdminWrite<Params, Body>(summary: string, params: Params, body: Body) {
-  return {
-    config: { access: 'admin' as const },
-    schema: { summary, params, body, response: { 200: Matchday } },
-  };
-}
 
 export const playRoutes: Routes = (app) => {
   app.get(
@@ -95,39 +77,5 @@ export const playRoutes: Routes = (app) => {
       write(reply, (change) => saveFixtureResult(change, member, params.fixtureId, body)),
   );
 
-  app.post(
-    '/fixtures/:id/start',
-    defineAdminWrite('Kick off a game', IdParams, StartFixtureBody),
-    ({ member, params, body }, reply) =>
-      write(reply, (change) =>
-        performAction(change, member, { type: 'startFixture', fixtureId: params.id, body }),
-      ),
-  );
-
-  app.post(
-    '/fixtures/:id/finish',
-    defineAdminWrite('Finish a game', IdParams, FinishFixtureBody),
-    ({ member, params, body }, reply) =>
-      write(reply, (change) =>
-        performAction(change, member, { type: 'finishFixture', fixtureId: params.id, body }),
-      ),
-  );
-
-  app.put(
-    '/fixtures/:id/events/:eventId',
-    defineAdminWrite('Record or correct an event', EventParams, EventBody),
-    ({ member, params: { id, eventId }, body }, reply) =>
-      write(reply, (change) =>
-        putEvent(change, member, { type: 'putEvent', fixtureId: id, eventId, body }),
-      ),
-  );
-
-  app.delete(
-    '/fixtures/:id/events/:eventId',
-    defineAdminWrite('Undo an event', EventParams, QueuedBody),
-    ({ member, params: { id, eventId }, body }, reply) =>
-      write(reply, (change) =>
-        deleteEvent(change, member, { type: 'deleteEvent', fixtureId: id, eventId, body }),
-      ),
-  );
+  return fixtureRoutes(app);
 };
