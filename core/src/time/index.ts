@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 /** A point in time: a Date, or the ISO string that the wire carries. */
@@ -44,3 +45,18 @@ export const formatCalendarDate = (date: string, pattern: string) =>
 
 export const addCalendarDays = (date: string, days: number) =>
   format(addDays(new TZDate(toMs(date), 'UTC'), days), 'yyyy-MM-dd');
+
+export function countCalendarDays(from: Instant, to: Instant, timeZone: string) {
+  const getDateMs = (instant: Instant) => toMs(toWallTime(instant, timeZone).date);
+  return (getDateMs(to) - getDateMs(from)) / millisecondsInDay;
+}
+
+/** "Mon 20:00", with the date added when the weekday alone would be ambiguous. */
+export function formatShortTime(instant: Instant, timeZone: string, now: Date) {
+  return Math.abs(countCalendarDays(now, instant, timeZone)) < 7
+    ? formatInZone(instant, timeZone, 'EEE HH:mm')
+    : formatKickoff(instant, timeZone);
+}
+
+/** "Sao Paulo" for `America/Sao_Paulo`. */
+export const getZoneCity = (timeZone: string) => timeZone.replace(/.*\//, '').replaceAll('_', ' ');
