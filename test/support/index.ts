@@ -5,3 +5,4 @@ export * from './server-process';
 export * from './socket';
 export * from './test-group';
 export * from './test-server';
+export * from './tournaments';

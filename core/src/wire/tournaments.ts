@@ -50,7 +50,9 @@ export type Tournament = z.infer<typeof Tournament>;
 
 export const TournamentMatchdayBody = z.object({
   matchdayId: id.optional().describe('An open matchday of the group.'),
-  newMatchday: NewMatchday.optional().describe('Scheduled when there is no `matchdayId`.'),
+  newMatchday: NewMatchday.omit({ tournamentId: true })
+    .optional()
+    .describe('Scheduled when there is no `matchdayId`.'),
 });
 export type TournamentMatchdayBody = z.infer<typeof TournamentMatchdayBody>;
 

@@ -1,3 +1,1 @@
-import type { Routes } from '../http';
-
-export const tournamentRoutes: Routes = () => {};
+export { tournamentRoutes } from './routes';
