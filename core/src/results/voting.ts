@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { Refusal } from '../refusals/refusal';
-import type { MatchdaySheet } from '../wire';
+import type { MatchdayAwards, MatchdaySheet } from '../wire';
 import { getAttendeeIds } from './attendees';
 
 export const votingWindowHours = 24;
@@ -13,9 +13,10 @@ export function getVotingDeadline({ finishedAt }: VotingSheet): Date | null {
 }
 
 /** The window includes `finishedAt` and excludes the deadline. */
-export function isVotingOpen(sheet: VotingSheet, now: Date) {
+export function getVotingState(sheet: VotingSheet, now: Date): MatchdayAwards['state'] {
   const deadline = getVotingDeadline(sheet);
-  return deadline !== null && now < deadline;
+  if (!deadline) return 'pending';
+  return now < deadline ? 'open' : 'closed';
 }
 
 export function assertVoteAllowed(
@@ -23,8 +24,9 @@ export function assertVoteAllowed(
   { voterId, nomineeId }: { voterId: string; nomineeId: string },
   now: Date,
 ) {
-  if (sheet.state !== 'finished') throw new Refusal('voting_not_open');
-  if (!isVotingOpen(sheet, now)) throw new Refusal('voting_closed');
+  const votingState = getVotingState(sheet, now);
+  if (votingState === 'pending') throw new Refusal('voting_not_open');
+  if (votingState === 'closed') throw new Refusal('voting_closed');
   const attendeeIds = getAttendeeIds(sheet);
   if (!attendeeIds.includes(voterId)) throw new Refusal('voter_not_attendee');
   if (nomineeId === voterId) throw new Refusal('self_vote');

@@ -1,7 +1,15 @@
-import { getAttendeeIds, votingWindowHours } from '@fullside/core';
+import { awardCategories, getAttendeeIds, votingWindowHours } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
-import type { Change } from '../db';
+import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
+import type { Context } from '../context';
+import { inChange, type Change } from '../db';
 import { notifyAbout } from '../notices';
+import { changeSheet } from '../sheet';
+import { readWinners } from './queries';
+
+const awardNames = { mvp: 'MVP', best_goal: 'Best goal', best_defender: 'Best defender' };
+const listFormat = new Intl.ListFormat('en-GB');
 
 /** Notifies the attendees of a finished matchday, once each. */
 export async function announceVotingOpened(change: Change, sheet: MatchdaySheet) {
@@ -11,4 +19,52 @@ export async function announceVotingOpened(change: Change, sheet: MatchdaySheet)
     params: { hours: votingWindowHours },
     onceKey: 'voting_opened',
   });
+}
+
+/** Returns "MVP: Ana and Bruno · Best goal: Carla". */
+function formatWinners(winners: Awaited<ReturnType<typeof readWinners>>) {
+  return awardCategories
+    .flatMap((category) => {
+      const names = winners
+        .filter((winner) => winner.category === category)
+        .map((winner) => winner.displayName);
+      return names.length > 0 ? `${awardNames[category]}: ${listFormat.format(names)}` : [];
+    })
+    .join(' · ');
+}
+
+async function announceWinners(change: Change, matchdayId: string) {
+  const sheet = await changeSheet(change, matchdayId);
+  const { numUpdatedRows } = await change.db
+    .updateTable('matchdays')
+    .set({ awardsAnnounced: true })
+    .where('id', '=', matchdayId)
+    .where('awardsAnnounced', '=', false)
+    .executeTakeFirstOrThrow();
+  // Another process announced this matchday while this one waited for the lock.
+  if (numUpdatedRows === 0n) return;
+
+  change.publish({ type: 'matchday.changed', groupId: sheet.groupId, matchdayId });
+  const winners = await readWinners(change.db, matchdayId, change.now);
+  if (winners.length === 0) return;
+  await notifyAbout(change, sheet, {
+    kind: 'awards_announced',
+    to: getAttendeeIds(sheet),
+    params: { winners: formatWinners(winners) },
+  });
+}
+
+/** Announces the winners of each matchday whose voting has closed since the last sweep. */
+export async function announceClosedAwards(context: Context) {
+  const dueMatchdays = await context.db
+    .selectFrom('matchdays')
+    .select('id')
+    .where(sql<boolean>`state = 'finished' and not awards_announced`)
+    .where('finishedAt', '<=', subHours(context.clock.now(), votingWindowHours))
+    .execute();
+  for (const { id } of dueMatchdays) {
+    await inChange(context, null, (change) => announceWinners(change, id)).catch((error: unknown) =>
+      context.log.error(error, `announceWinners failed for matchday ${id}`),
+    );
+  }
 }

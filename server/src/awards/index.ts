@@ -1,7 +1,3 @@
-import type { Context } from '../context';
-import type { Routes } from '../http';
-
-export const awardRoutes: Routes = () => {};
-export async function announceClosedAwards(_context: Context) {}
-export { announceVotingOpened } from './announce';
+export { announceClosedAwards, announceVotingOpened } from './announce';
+export { awardRoutes } from './routes';
 export { selectAwardWinners } from './winners';

@@ -2,7 +2,7 @@ import { votingWindowHours, type AwardCategory } from '@fullside/core';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
-export type AwardWinnerRow = {
+type AwardWinnerRow = {
   matchdayId: string;
   category: AwardCategory;
   membershipId: string;

@@ -1,3 +1,1 @@
-import type { Routes } from '../http';
-
-export const resultRoutes: Routes = () => {};
+export { resultRoutes } from './routes';
