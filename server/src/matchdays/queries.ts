@@ -101,7 +101,9 @@ export async function readSchedule(
   return {
     ...(await readPage(context, member, rows, pageSizes.upcoming)),
     nextMatchdayId,
-    series: series.map((row) => summarizeSeries(row, now)),
+    series: series
+      .filter(({ lastState }) => lastState !== 'draft' || role === 'admin')
+      .map((row) => summarizeSeries(row, now)),
     lastResult: lastResult ? { ...lastResult, startsAt: lastResult.startsAt.toISOString() } : null,
     hasMatchdays: anyMatchday !== undefined,
   };
