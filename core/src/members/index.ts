@@ -1,4 +1,6 @@
 export * from './invite-code';
+export * from './merge';
 export * from './names';
+export * from './pasted-names';
 export * from './release-spot';
 export * from './time-zone';

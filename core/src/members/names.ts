@@ -1,12 +1,12 @@
-/** Splits `names` into new ones and those in `existingNames` or earlier in `names`, ignoring case. */
-export function partitionNames(names: readonly string[], existingNames: readonly string[]) {
-  const seen = new Set(existingNames.map((name) => name.toLowerCase()));
-  const newNames: string[] = [];
-  const duplicateNames: string[] = [];
-  for (const name of names) {
-    if (seen.has(name.toLowerCase())) duplicateNames.push(name);
-    else newNames.push(name);
-    seen.add(name.toLowerCase());
-  }
-  return { newNames, duplicateNames };
+/** The name that results show for a deleted account. */
+export const formerPlayerName = 'Former player';
+
+/** Ignores case but not accents, which distinguish names in many languages. */
+export const isSameName = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
+
+/** Returns `names` without repetitions and without those in `existingNames`. */
+export function filterNewNames(names: readonly string[], existingNames: readonly string[]) {
+  return names
+    .filter((name, index) => names.findIndex((other) => isSameName(name, other)) === index)
+    .filter((name) => !existingNames.some((existing) => isSameName(name, existing)));
 }

@@ -15,6 +15,8 @@ export const queryKeys = {
   pushRegistration: ['pushRegistration'],
   notificationPermission: ['notificationPermission'],
   groups: ['groups'],
+  pendingGroups: ['pendingGroups'],
+  timeZones: ['timeZones'],
   invite: (code: string) => ['invite', code],
   photo: (path: string) => ['photo', path],
 

@@ -1,6 +1,9 @@
-import { User, UserChanges } from '@fullside/core/wire';
+import { Done, done, User, UserChanges } from '@fullside/core/wire';
 import { readUser } from '../auth';
 import { write, type Routes } from '../http';
+import { receivePhoto } from '../photos';
+import { deleteAccount } from './delete';
+import { setProfilePhoto, updateProfile } from './profile';
 
 export const accountRoutes: Routes = (app) => {
   app.get(
@@ -19,13 +22,37 @@ export const accountRoutes: Routes = (app) => {
       schema: { summary: 'Change your account', body: UserChanges, response: { 200: User } },
     },
     ({ caller, body }, reply) =>
-      write(reply, async ({ db }) => {
-        await db
-          .updateTable('users')
-          .set({ id: caller.userId, ...body })
-          .where('id', '=', caller.userId)
-          .execute();
-        return readUser(db, caller.userId);
-      }),
+      write(reply, (change) => updateProfile(change, caller.userId, body)),
+  );
+
+  app.delete(
+    '/me',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'Delete your account and personal data', response: { 200: Done } },
+    },
+    ({ caller }, reply) =>
+      write(reply, (change) => deleteAccount(change, caller.userId).then(done)),
+  );
+
+  app.put(
+    '/me/photo',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'Set your photo (multipart, field "photo")', response: { 200: User } },
+    },
+    async (request, reply) => {
+      const photo = await receivePhoto(request, 'avatar');
+      return write(reply, (change) => setProfilePhoto(change, request.caller.userId, photo));
+    },
+  );
+
+  app.delete(
+    '/me/photo',
+    {
+      config: { access: 'signedIn' },
+      schema: { summary: 'Remove your photo', response: { 200: User } },
+    },
+    ({ caller }, reply) => write(reply, (change) => setProfilePhoto(change, caller.userId, null)),
   );
 };

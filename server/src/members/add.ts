@@ -1,4 +1,4 @@
-import { partitionNames, Refusal } from '@fullside/core';
+import { filterNewNames, Refusal } from '@fullside/core';
 import type { Change } from '../db';
 import { freezePastDues } from '../finances';
 import { assertMemberCapacity } from '../plan';
@@ -10,7 +10,7 @@ export async function addPlayers(change: Change, groupId: string, names: string[
   const { db, now } = change;
   await lockGroup(change, groupId);
   const existingNames = (await listActiveMembers(db, groupId)).map((row) => row.displayName);
-  const { newNames } = partitionNames(names, existingNames);
+  const newNames = filterNewNames(names, existingNames);
   if (newNames.length === 0) return [];
 
   await assertMemberCapacity(change, groupId, newNames.length);

@@ -5,11 +5,13 @@ import {
   IdParams,
   Membership,
   MembershipChanges,
+  MergeBody,
   NewPlayers,
 } from '@fullside/core/wire';
 import { requireAdmin, write, type Routes } from '../http';
 import { addPlayers, restoreMember } from './add';
 import { claimRoutes } from './claim-routes';
+import { mergeMembers } from './merge';
 import { listActiveMembers, listRemovedMembers, toMembership } from './queries';
 import { removeMember } from './remove';
 import { updateMember } from './update';
@@ -113,5 +115,23 @@ export const memberRoutes: Routes = async (app) => {
       write(reply, async (change) =>
         toMembership(await restoreMember(change, params.id, params.membershipId), member.role),
       ),
+  );
+
+  app.post(
+    '/groups/:id/members/:membershipId/merge',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Merge two rows of one person',
+        params: GroupMemberParams,
+        body: MergeBody,
+        response: { 200: Membership },
+      },
+    },
+    ({ member, params, body }, reply) =>
+      write(reply, async (change) => {
+        const merged = await mergeMembers(change, params.id, params.membershipId, body.duplicateId);
+        return toMembership(merged, member.role);
+      }),
   );
 };
