@@ -7,3 +7,4 @@ export * from './test-group';
 export * from './test-series';
 export * from './test-server';
 export * from './tournaments';
+export * from './results';

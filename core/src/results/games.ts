@@ -1,3 +1,4 @@
+import { getCreditedTeamId } from '../play';
 import type { Fixture, MatchdaySheet, MatchEvent, Team } from '../wire';
 
 export type GameSide = 'home' | 'away';
@@ -30,12 +31,10 @@ function sortByMinute(events: MatchEvent[]) {
     .map(({ event }) => event);
 }
 
-function buildTimeline({ events, homeTeamId }: Fixture): TimelineEntry[] {
+function buildTimeline(fixture: Fixture): TimelineEntry[] {
   const score = { home: 0, away: 0 };
-  return sortByMinute(events).map((event) => {
-    const isHomePlayer = event.teamId === homeTeamId;
-    const countsForHome = event.type === 'own_goal' ? !isHomePlayer : isHomePlayer;
-    const side = countsForHome ? 'home' : 'away';
+  return sortByMinute(fixture.events).map((event) => {
+    const side = getCreditedTeamId(fixture, event) === fixture.homeTeamId ? 'home' : 'away';
     if (event.type !== 'tackle') score[side] += 1;
     return { event, side, score: { ...score } };
   });

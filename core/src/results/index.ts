@@ -1,9 +1,9 @@
 export { getAttendeeIds } from './attendees';
-export type { ResultCallouts } from './callouts';
 export type { GameSide, GameSummary, TimelineEntry } from './games';
 export * from './summary';
 export {
   buildPodium,
+  matchdayStats,
   type MatchdayStat,
   type MatchdayTotals,
   type PodiumStep,

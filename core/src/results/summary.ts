@@ -18,8 +18,8 @@ export type ResultSummary = {
   standings: (TeamStanding & { team: Team })[];
   /** One for each of the matchday's `players`. */
   totals: MatchdayTotals[];
-  /** The attendees, by team. */
-  lineups: { team: Team; players: MatchdayTotals[] }[];
+  /** The `totals` of those who attended, ordered by team. */
+  attendees: (MatchdayTotals & { team: Team })[];
   leaders: Record<MatchdayStat, StatLeader[]>;
   callouts: ResultCallouts;
 };
@@ -42,10 +42,11 @@ export function summarizeResult(sheet: MatchdaySheet): ResultSummary {
     goalCount: games.reduce((sum, { fixture }) => sum + fixture.homeScore + fixture.awayScore, 0),
     standings: rankTeams(sheet.teams, games),
     totals,
-    lineups: sheet.teams.map((team) => ({
-      team,
-      players: totals.filter(({ player }) => teamIds.get(player.membershipId) === team.id),
-    })),
+    attendees: sheet.teams.flatMap((team) =>
+      totals
+        .filter(({ player }) => teamIds.get(player.membershipId) === team.id)
+        .map((playerTotals) => ({ ...playerTotals, team })),
+    ),
     leaders: {
       goals: rankByStat(totals, 'goals'),
       assists: rankByStat(totals, 'assists'),

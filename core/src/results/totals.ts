@@ -13,7 +13,8 @@ export type MatchdayTotals = {
   tackles: number;
 };
 
-export type MatchdayStat = 'goals' | 'assists' | 'tackles';
+export const matchdayStats = ['goals', 'assists', 'tackles'] as const;
+export type MatchdayStat = (typeof matchdayStats)[number];
 export type StatLeader = Ranked<{ player: Player; count: number }>;
 
 function getOutcome({ fixture, teams, winnerSide }: GameSummary, membershipId: string) {

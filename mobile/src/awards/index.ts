@@ -1,1 +1,2 @@
 export { AwardsSection } from './components/AwardsSection';
+export { useAwards } from './hooks';

@@ -5,7 +5,8 @@ const getCacheDirectory = () => new Directory(Paths.cache, 'photos');
 /** Returns a local URI for `name`. Calls `download` only on a cache miss. */
 export async function getCachedPhoto(name: string, download: () => Promise<ArrayBuffer>) {
   const file = new File(getCacheDirectory(), name);
-  if (!file.exists) {
+  // A write that failed, as on a full disk, leaves an empty file.
+  if (!file.exists || file.size === 0) {
     const bytes = new Uint8Array(await download());
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);

@@ -1,16 +1,26 @@
 const cacheName = 'fullside-photos';
 
+// Cache Storage is undefined on a plain-HTTP origin other than localhost.
+const hasCacheStorage = () => typeof caches !== 'undefined';
+
+/** Blocked or full storage must not keep a downloaded photo from showing. */
+const ignoreStorageError = () => undefined;
+
 /** Returns a local URI for `name`. Calls `download` only on a cache miss. */
 export async function getCachedPhoto(name: string, download: () => Promise<ArrayBuffer>) {
-  const cache = await caches.open(cacheName);
-  const cached = await cache.match(`/${name}`);
-  const photo = cached ? await cached.blob() : new Blob([await download()], { type: 'image/jpeg' });
-  if (!cached) await cache.put(`/${name}`, new Response(photo));
+  const cache = hasCacheStorage()
+    ? await caches.open(cacheName).catch(ignoreStorageError)
+    : undefined;
+  const cached = await cache?.match(`/${name}`);
+  if (cached) return URL.createObjectURL(await cached.blob());
+
+  const photo = new Blob([await download()], { type: 'image/jpeg' });
+  await cache?.put(`/${name}`, new Response(photo)).catch(ignoreStorageError);
   return URL.createObjectURL(photo);
 }
 
 export async function clearPhotoCache() {
-  await caches.delete(cacheName);
+  if (hasCacheStorage()) await caches.delete(cacheName).catch(ignoreStorageError);
 }
 
 /** A local photo as `FormData` takes it. */

@@ -6,8 +6,10 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
+import type { ImageSize } from 'react-native';
 import { showToast } from '../components/ui';
 import { i18n } from '../i18n';
+import { getImageSize } from './image-size';
 
 export type PhotoSource = 'library' | 'camera' | 'file';
 
@@ -28,23 +30,29 @@ async function openPicker(
   return openPicker('file');
 }
 
-/** As a JPEG of a size worth sending, which also turns an iPhone's HEIC into something readable. */
-async function resizeToJpeg(uri: string) {
+/** Downsizes to `maxDimension` and converts to JPEG, which the server can read, unlike HEIC. */
+async function convertToJpeg(uri: string, { width, height }: ImageSize) {
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
   if (Math.max(width, height) > maxDimension)
     context.resize(width > height ? { width: maxDimension } : { height: maxDimension });
   const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  // Both hold native bitmaps, which the garbage collector would free much later.
+  context.release();
+  image.release();
+  return saved.uri;
 }
 
 function throwUnreadable(): never {
   throw new Refusal('photo_unreadable');
 }
 
-/** The local URI of a photo that is ready to upload, or nothing if the user backed out. */
+/** Returns the local URI of a JPEG that is ready to upload, or undefined if the user cancelled. */
 export async function pickPhoto(source: PhotoSource) {
   const asset = await openPicker(source).catch(throwUnreadable);
-  if ((asset?.fileSize ?? 0) > limits.photoBytes) throw new Refusal('photo_too_large');
-  return asset && resizeToJpeg(asset.uri).catch(throwUnreadable);
+  if (!asset) return undefined;
+  if ((asset.fileSize ?? 0) > limits.photoBytes) throw new Refusal('photo_too_large');
+  const size = await getImageSize(asset.uri).catch(throwUnreadable);
+  if (size.width * size.height > limits.photoPixels) throw new Refusal('photo_too_many_pixels');
+  return convertToJpeg(asset.uri, size).catch(throwUnreadable);
 }

@@ -1,2 +1,6 @@
+export { CoverBackdrop } from './components/CoverBackdrop';
 export { HistoryTab } from './components/HistoryTab';
+export { NoResult } from './components/NoResult';
 export { ResultScreen } from './components/ResultScreen';
+export { Scrim } from './components/Scrim';
+export * from './format';

@@ -1,4 +1,4 @@
-import { awardCategories, getAttendeeIds, votingWindowHours } from '@fullside/core';
+import { getAttendeeIds, votingWindowHours } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
@@ -8,9 +8,6 @@ import { notifyAbout } from '../notices';
 import { changeSheet } from '../sheet';
 import { readWinners } from './queries';
 
-const awardNames = { mvp: 'MVP', best_goal: 'Best goal', best_defender: 'Best defender' };
-const listFormat = new Intl.ListFormat('en-GB');
-
 /** Notifies the attendees of a finished matchday, once each. */
 export async function announceVotingOpened(change: Change, sheet: MatchdaySheet) {
   await notifyAbout(change, sheet, {
@@ -19,18 +16,6 @@ export async function announceVotingOpened(change: Change, sheet: MatchdaySheet)
     params: { hours: votingWindowHours },
     onceKey: 'voting_opened',
   });
-}
-
-/** Returns "MVP: Ana and Bruno · Best goal: Carla". */
-function formatWinners(winners: Awaited<ReturnType<typeof readWinners>>) {
-  return awardCategories
-    .flatMap((category) => {
-      const names = winners
-        .filter((winner) => winner.category === category)
-        .map((winner) => winner.displayName);
-      return names.length > 0 ? `${awardNames[category]}: ${listFormat.format(names)}` : [];
-    })
-    .join(' · ');
 }
 
 async function announceWinners(change: Change, matchdayId: string) {
@@ -47,10 +32,11 @@ async function announceWinners(change: Change, matchdayId: string) {
   change.publish({ type: 'matchday.changed', groupId: sheet.groupId, matchdayId });
   const winners = await readWinners(change.db, matchdayId, change.now);
   if (winners.length === 0) return;
+  const winnerNames = new Map(winners.map((winner) => [winner.membershipId, winner.displayName]));
   await notifyAbout(change, sheet, {
     kind: 'awards_announced',
     to: getAttendeeIds(sheet),
-    params: { winners: formatWinners(winners) },
+    params: { players: [...winnerNames.values()].join(', ') },
   });
 }
 

@@ -1,9 +1,109 @@
-import { Screen, Skeleton } from '../../components/ui';
+import { formatInZone } from '@fullside/core';
+import type { Group, HistoryEntry } from '@fullside/core/wire';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, RefreshControl } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  ErrorCallout,
+  pagePadding,
+  QueryState,
+  Section,
+  ShowMore,
+} from '../../components/ui';
+import { GroupTab } from '../../groups';
+import { colors } from '../../theme';
+import { useHistory } from '../hooks';
+import { HistoryCard } from './HistoryCard';
 
-export function HistoryTab(_props: { groupId: string }) {
+function groupByDate(entries: HistoryEntry[], timeZone: string) {
+  const days: { date: string; entries: HistoryEntry[] }[] = [];
+  for (const entry of entries) {
+    const date = formatInZone(entry.startsAt, timeZone, 'EEE d MMMM yyyy');
+    const lastDay = days.at(-1);
+    if (lastDay?.date === date) lastDay.entries.push(entry);
+    else days.push({ date, entries: [entry] });
+  }
+  return days;
+}
+
+function EmptyHistory({ group: { id: groupId, viewer } }: { group: Group }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Screen title="">
-      <Skeleton />
-    </Screen>
+    <EmptyState
+      icon="time-outline"
+      title={t('results.history.emptyTitle')}
+      body={t('results.history.emptyBody')}
+    >
+      {viewer.role === 'admin' ? (
+        <Button
+          label={t('results.history.schedule')}
+          onPress={() => navigation.navigate('NewMatchday', { groupId })}
+        />
+      ) : (
+        <Button
+          label={t('results.history.seeMatchdays')}
+          onPress={() => navigation.navigate('Group', { groupId, screen: 'Matchdays' })}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function HistoryList({ group }: { group: Group }) {
+  const history = useHistory(group.id);
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  function handleRefresh() {
+    setRefreshing(true);
+    void history.refetch().finally(() => setRefreshing(false));
+  }
+
+  return (
+    <QueryState query={history} inset>
+      {({ pages }) => (
+        <FlatList
+          data={groupByDate(
+            pages.flatMap((page) => page.items),
+            group.timeZone,
+          )}
+          keyExtractor={(day) => day.date}
+          renderItem={({ item: day }) => (
+            <Section title={day.date}>
+              {day.entries.map((entry) => (
+                <HistoryCard key={entry.id} entry={entry} timeZone={group.timeZone} />
+              ))}
+            </Section>
+          )}
+          contentContainerStyle={pagePadding}
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing && !history.isPaused}
+              onRefresh={handleRefresh}
+              tintColor={colors.gold}
+            />
+          }
+          ListEmptyComponent={<EmptyHistory group={group} />}
+          ListFooterComponentStyle={{ gap: 12 }}
+          ListFooterComponent={
+            <>
+              {history.isFetchNextPageError && <ErrorCallout error={history.error} />}
+              <ShowMore query={history} />
+            </>
+          }
+        />
+      )}
+    </QueryState>
+  );
+}
+
+export function HistoryTab({ groupId }: { groupId: string }) {
+  return (
+    <GroupTab groupId={groupId} layout="fixed">
+      {(group) => <HistoryList group={group} />}
+    </GroupTab>
   );
 }

@@ -6,7 +6,7 @@ export const awardTexts = {
   },
   awards_announced: {
     title: 'The awards for {{kickoff}} are in',
-    body: '{{winners}}',
+    body: 'Congratulations to {{players}}.',
     page: '/result',
   },
 };

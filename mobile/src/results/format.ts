@@ -1,0 +1,61 @@
+import {
+  formatInZone,
+  type GameSummary,
+  type ResultSummary,
+  type TeamStanding,
+} from '@fullside/core';
+import type { Matchday } from '@fullside/core/wire';
+import { i18n } from '../i18n';
+
+/** Returns "Ana, Bruno +2" when `people` has more than `maxCount` entries. */
+export function formatNames(people: { displayName: string }[], maxCount: number) {
+  const names = people
+    .slice(0, maxCount)
+    .map((person) => person.displayName)
+    .join(', ');
+  const count = people.length - maxCount;
+  return count > 0 ? i18n.t('results.moreNames', { names, count }) : names;
+}
+
+export const formatMatchdayDate = ({ startsAt, timeZone }: Matchday) =>
+  formatInZone(startsAt, timeZone, 'EEE d MMM yyyy');
+
+export const formatScoreLine = ({ fixture: { homeScore, awayScore }, teams }: GameSummary) =>
+  i18n.t('results.scoreLine', {
+    home: teams.home.name,
+    away: teams.away.name,
+    homeScore,
+    awayScore,
+  });
+
+/** Names the team that an admin picked after a drawn knockout game, if there is one. */
+export function formatAdvancingTeam({ fixture, teams }: GameSummary) {
+  const team = [teams.home, teams.away].find(({ id }) => id === fixture.winnerTeamId);
+  return team && i18n.t('results.advances', { team: team.name });
+}
+
+export const formatDayTotals = ({ games, goalCount }: ResultSummary) =>
+  [
+    i18n.t('results.count.games', { count: games.length }),
+    i18n.t('results.count.goals', { count: goalCount }),
+  ].join(' · ');
+
+export function formatStanding(standing: ResultSummary['standings'][number]) {
+  const { rank, team, points, wins, draws, losses } = standing;
+  return i18n.t('results.table.row', {
+    rank,
+    team: team.name,
+    points: i18n.t('results.count.points', { count: points }),
+    record: i18n.t('results.record', { wins, draws, losses }),
+  });
+}
+
+export const standingColumns = ['wins', 'draws', 'losses', 'goalDifference', 'points'] as const;
+
+export function formatStandingCell(
+  standing: TeamStanding,
+  column: (typeof standingColumns)[number],
+) {
+  const value = standing[column];
+  return column === 'goalDifference' && value > 0 ? `+${value}` : String(value).replace('-', '−');
+}

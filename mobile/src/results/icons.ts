@@ -1,0 +1,8 @@
+import type { MatchdayStat } from '@fullside/core';
+import type { IconName } from '../components/ui';
+
+export const statIcons: Record<MatchdayStat, IconName> = {
+  goals: 'football-outline',
+  assists: 'footsteps-outline',
+  tackles: 'shield-outline',
+};

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Wordmark } from '../../components/ui';
+import { CoverBackdrop, formatMatchdayDate, Scrim } from '../../results';
+import type { PosterProps } from './poster-props';
+import { PosterOutcome } from './PosterOutcome';
+import { PosterScorers } from './PosterScorers';
+import { PosterText, usePosterUnit } from './PosterText';
+
+/** The 1:1 layout. */
+export function PostPoster({ matchday, summary, cover }: PosterProps) {
+  const unit = usePosterUnit();
+  const padding = { paddingHorizontal: 18 * unit, paddingVertical: 13 * unit };
+  return (
+    <View className="flex-1 justify-between">
+      <View className="absolute inset-x-0 top-0">
+        <CoverBackdrop {...cover} minAspectRatio={1.1} />
+      </View>
+      <View className="flex-row items-center" style={[padding, { gap: 12 * unit }]}>
+        <Scrim opacities={[0.85, 0.75, 0.58, 0.2, 0]} style={{ bottom: -28 * unit }} />
+        <View className="flex-1">
+          <PosterText variant="name" numberOfLines={1}>
+            {matchday.groupName}
+          </PosterText>
+          <PosterText variant="caption">{formatMatchdayDate(matchday)}</PosterText>
+        </View>
+        <Wordmark height={14 * unit} />
+      </View>
+      <View style={[padding, { gap: 5 * unit }]}>
+        <Scrim opacities={[0, 0.66, 0.8, 0.9, 1]} style={{ top: -30 * unit }} />
+        <PosterOutcome summary={summary} compact />
+        <PosterScorers summary={summary} compact />
+      </View>
+    </View>
+  );
+}

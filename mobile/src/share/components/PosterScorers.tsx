@@ -1,0 +1,57 @@
+import { buildPodium, type ResultSummary } from '@fullside/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatNames } from '../../results';
+import { PosterRow } from './PosterRow';
+import { PosterText, usePosterUnit } from './PosterText';
+
+type PosterScorersProps = { summary: ResultSummary; compact?: boolean };
+
+/** The podium as rows, or as columns when `compact`. */
+export function PosterScorers({ summary, compact }: PosterScorersProps) {
+  const { t } = useTranslation();
+  const unit = usePosterUnit();
+  const steps = buildPodium(summary.leaders.goals);
+
+  if (summary.games.length > 0 && summary.goalCount === 0) {
+    return (
+      <PosterText variant="body" color="gold" centered>
+        {t('results.leaders.goallessTitle')}
+      </PosterText>
+    );
+  }
+  if (steps.length === 0) return null;
+  if (compact) {
+    return (
+      <View className="flex-row" style={{ gap: 8 * unit }}>
+        {steps.map(({ rank, count, players }) => (
+          <View key={rank} className="flex-1">
+            <PosterText variant="label" color="gold" centered>
+              {t('results.count.goals', { count })}
+            </PosterText>
+            <PosterText variant="caption" centered numberOfLines={2}>
+              {formatNames(players, 2)}
+            </PosterText>
+          </View>
+        ))}
+      </View>
+    );
+  }
+  return (
+    <View>
+      <PosterText variant="label" color="muted" style={{ paddingBottom: 4 * unit }}>
+        {t('results.leaders.goals')}
+      </PosterText>
+      {steps.map(({ rank, count, players }) => (
+        <PosterRow key={rank} height={26}>
+          <PosterText variant="body" numberOfLines={1} style={{ flex: 1, marginRight: 8 * unit }}>
+            {formatNames(players, 2)}
+          </PosterText>
+          <PosterText variant="body" color="gold">
+            {t('results.count.goals', { count })}
+          </PosterText>
+        </PosterRow>
+      ))}
+    </View>
+  );
+}
