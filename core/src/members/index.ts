@@ -1,3 +1,4 @@
+export * from './defaults';
 export * from './invite-code';
 export * from './merge';
 export * from './names';

@@ -21,3 +21,13 @@ export function selectRedundantId(sheet: MatchdaySheet, firstId: string, secondI
   const keptId = playedIds[0] ?? answeredIds.find(isInPair);
   return keptId === firstId ? secondId : firstId;
 }
+
+/** A merge deletes `source` and keeps `target`: the row with an account, or else `member`. */
+export function orderMergePair<Member extends { userId: string | null }>(
+  member: Member,
+  duplicate: Member,
+) {
+  return duplicate.userId
+    ? { source: member, target: duplicate }
+    : { source: duplicate, target: member };
+}

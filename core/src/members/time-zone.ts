@@ -10,3 +10,6 @@ export function normalizeTimeZone(timeZone: string) {
     return null;
   }
 }
+
+/** `America/Sao_Paulo` is shown as "America/Sao Paulo". */
+export const formatTimeZoneName = (timeZone: string) => timeZone.replaceAll('_', ' ');

@@ -1,7 +1,9 @@
-import type { Group, ListedGroup, Membership } from '@fullside/core/wire';
-import { useQuery } from '@tanstack/react-query';
+import type { Group, GroupChanges, ListedGroup, Membership } from '@fullside/core/wire';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, queryKeys } from '../api';
 import { createCacheSeeder } from '../sync';
+import { updateGroup } from './api';
 
 /** The user's groups. Each one and its next matchday are then cached under their own queryKeys. */
 export const useGroups = () =>
@@ -30,3 +32,36 @@ export const useMembers = (groupId: string) =>
     queryKey: queryKeys.members(groupId),
     queryFn: () => api.get<Membership[]>(`/groups/${groupId}/members`),
   });
+
+/** Returns a function that caches a group from a response and refetches what depends on it. */
+export function useCacheGroup() {
+  const queryClient = useQueryClient();
+  return (group: Group) => {
+    queryClient.setQueryData(queryKeys.group(group.id), group);
+    for (const queryKey of [
+      queryKeys.groups,
+      queryKeys.groupRoot(group.id),
+      queryKeys.allMatchdays,
+    ]) {
+      void queryClient.invalidateQueries({ queryKey });
+    }
+  };
+}
+
+export function useSaveGroup(groupId: string) {
+  const cacheGroup = useCacheGroup();
+  return (changes: GroupChanges) => updateGroup(groupId, changes).then(cacheGroup);
+}
+
+/** Returns a function that opens a group, or one of its matchdays, with Back leading to the list. */
+export function useOpenGroup() {
+  const navigation = useNavigation();
+  return (groupId: string, matchdayId?: string) => {
+    const routes = [
+      { name: 'Groups' },
+      { name: 'Group', params: { groupId } },
+      ...(matchdayId ? [{ name: 'Matchday', params: { matchdayId } }] : []),
+    ];
+    navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+  };
+}

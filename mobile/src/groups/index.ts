@@ -1,5 +1,7 @@
+export { CurrencyField } from './components/CurrencyField';
+export { GroupTab } from './components/GroupTab';
 export { JoinScreen } from './components/JoinScreen';
 export { NewGroupScreen } from './components/NewGroupScreen';
 export { PendingClaims } from './components/PendingClaims';
-export { GroupTab } from './components/GroupTab';
-export { useGroup, useGroups, useMembers } from './hooks';
+export { TimeZoneField } from './components/TimeZoneField';
+export { useCacheGroup, useGroup, useGroups, useMembers, useSaveGroup } from './hooks';

@@ -1,4 +1,4 @@
-import { Refusal, removeFromRoster, selectRedundantId } from '@fullside/core';
+import { orderMergePair, Refusal, removeFromRoster, selectRedundantId } from '@fullside/core';
 import { min } from 'date-fns/min';
 import { sql } from 'kysely';
 import type { Change } from '../db';
@@ -104,7 +104,7 @@ export async function mergeMembers(
   const member = await readActiveMember(change.db, groupId, membershipId);
   const duplicate = await readActiveMember(change.db, groupId, duplicateId);
   if (member.userId && duplicate.userId) throw new Refusal('merge_two_accounts');
-  const [source, target] = duplicate.userId ? [member, duplicate] : [duplicate, member];
+  const { source, target } = orderMergePair(member, duplicate);
 
   await changeGroupSheets(change, groupId, async () => {
     await removeRedundantEntries(change, { source, target });

@@ -1,0 +1,20 @@
+import { DeleteGroupSheet } from './DeleteGroupSheet';
+import { NameSheet, RulesSheet, TimeZoneSheet } from './group-sheets';
+import { LeaveSheet } from './LeaveSheet';
+import { CheckInSheet, PrioritySheet, SpotLimitSheet } from './matchday-sheets';
+import { CurrencySheet, DuesSheet } from './money-sheets';
+
+export const sheets = {
+  name: NameSheet,
+  rules: RulesSheet,
+  timeZone: TimeZoneSheet,
+  spotLimit: SpotLimitSheet,
+  priority: PrioritySheet,
+  checkIn: CheckInSheet,
+  dues: DuesSheet,
+  currency: CurrencySheet,
+  leave: LeaveSheet,
+  delete: DeleteGroupSheet,
+};
+
+export type SheetName = keyof typeof sheets;

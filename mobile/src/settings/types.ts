@@ -1,0 +1,3 @@
+import type { Group } from '@fullside/core/wire';
+
+export type GroupSheetProps = { group: Group; onClose: () => void };
