@@ -1,5 +1,6 @@
 export { createClient, createPhotoForm, sendRequest } from '@fullside/dev/server';
 export * from './finances';
+export * from './open-sheet';
 export * from './play';
 export * from './server-process';
 export * from './socket';

@@ -1,8 +1,15 @@
 import { standingOf } from '../spots';
 import type { MatchdaySheet, Team } from '../wire';
 
-export function findPlayerTeam({ teams }: Pick<MatchdaySheet, 'teams'>, membershipId: string) {
-  return teams.find((team) => team.players.some((player) => player.membershipId === membershipId));
+type TeamSheet = Pick<MatchdaySheet, 'state' | 'teams'>;
+
+/** Empty for an open matchday, whose `teams` are only a proposal. */
+export const getLockedTeams = ({ state, teams }: TeamSheet) => (state === 'open' ? [] : teams);
+
+export function findPlayerTeam(sheet: TeamSheet, membershipId: string) {
+  return getLockedTeams(sheet).find((team) =>
+    team.players.some((player) => player.membershipId === membershipId),
+  );
 }
 
 /** Between Lock and Finish, players change through the roster instead of through RSVPs. */

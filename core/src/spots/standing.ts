@@ -33,3 +33,6 @@ export function findPlayer(
 
 export const countFreeSpots = ({ spotLimit, confirmed }: MatchdaySheet) =>
   Math.max(0, spotLimit - confirmed.length);
+
+export const getDisplayName = (sheet: Pick<MatchdaySheet, 'players'>, membershipId: string) =>
+  findPlayer(sheet, membershipId)?.displayName ?? '';

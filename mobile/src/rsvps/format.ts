@@ -1,13 +1,11 @@
 import {
-  formatInZone,
+  countCalendarDays,
   formatKickoff,
+  getLockedTeams,
+  getZoneCity,
   listPresentPlayers,
-  toMs,
-  toWallTime,
-  type Instant,
 } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
-import { millisecondsInDay } from 'date-fns/constants';
 import { i18n } from '../i18n';
 import { getDeviceTimeZone } from '../lib';
 
@@ -15,18 +13,6 @@ type OptionalText = string | false | null | undefined;
 
 export const joinParts = (parts: OptionalText[], separator = ' · ') =>
   parts.filter(Boolean).join(separator);
-
-function countCalendarDays(from: Instant, to: Instant, timeZone: string) {
-  const getDateMs = (instant: Instant) => toMs(toWallTime(instant, timeZone).date);
-  return (getDateMs(to) - getDateMs(from)) / millisecondsInDay;
-}
-
-/** "Mon 20:00", with the date added when the weekday alone would be ambiguous. */
-export function formatShortTime(instant: Instant, timeZone: string, now: Date) {
-  return Math.abs(countCalendarDays(now, instant, timeZone)) < 7
-    ? formatInZone(instant, timeZone, 'EEE HH:mm')
-    : formatKickoff(instant, timeZone);
-}
 
 export function formatRelativeDay({ startsAt, timeZone }: Matchday, now: Date) {
   const dayCount = countCalendarDays(now, startsAt, timeZone);
@@ -40,13 +26,15 @@ export function formatRelativeDay({ startsAt, timeZone }: Matchday, now: Date) {
 export function formatZoneNote({ startsAt, timeZone }: Matchday) {
   if (formatKickoff(startsAt, timeZone) === formatKickoff(startsAt, getDeviceTimeZone()))
     return null;
-  return i18n.t('rsvps.zoneNote', { city: timeZone.replace(/.*\//, '').replaceAll('_', ' ') });
+  return i18n.t('rsvps.zoneNote', { city: getZoneCity(timeZone) });
 }
 
 /** "8 of 10 in" while answers are open, and "10 playing" once there are teams. */
-export function formatPlayerCount({ confirmed, spotLimit, teams }: Matchday) {
+export function formatPlayerCount(matchday: Matchday) {
+  const { confirmed, spotLimit } = matchday;
+  const teams = getLockedTeams(matchday);
   if (teams.length === 0)
     return i18n.t('rsvps.meter.taken', { count: confirmed.length, limit: spotLimit });
-  const players = teams.flatMap((team) => listPresentPlayers({ confirmed }, team));
+  const players = teams.flatMap((team) => listPresentPlayers(matchday, team));
   return i18n.t('rsvps.meter.playing', { count: players.length });
 }

@@ -1,4 +1,4 @@
-import { findPlayer, standingOf, type Standing } from '@fullside/core';
+import { getDisplayName, standingOf, type Standing } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { requestConfirmation } from '../components/ui';
 import { i18n } from '../i18n';
@@ -11,16 +11,15 @@ async function confirmOut(matchday: Matchday, { rsvp, status, position }: Standi
   if (!successor) return true;
 
   const suffix = rsvp.membershipId === viewer.membershipId ? '' : 'ForOther';
-  const getName = (membershipId: string) => findPlayer(matchday, membershipId)?.displayName ?? '';
   return requestConfirmation({
     title: i18n.t(`rsvps.confirmOut.${status === 'in' ? 'title' : 'waitlistTitle'}${suffix}`, {
-      name: getName(rsvp.membershipId),
+      name: getDisplayName(matchday, rsvp.membershipId),
     }),
     body:
       status === 'in'
         ? i18n.t('rsvps.confirmOut.body', {
             count: waitlist.length,
-            name: getName(successor.membershipId),
+            name: getDisplayName(matchday, successor.membershipId),
           })
         : i18n.t('rsvps.confirmOut.waitlistBody'),
     confirmLabel: i18n.t('rsvps.confirmOut.confirm'),

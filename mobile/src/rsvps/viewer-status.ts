@@ -2,6 +2,7 @@ import {
   countFreeSpots,
   findPlayer,
   findPlayerTeam,
+  formatShortTime,
   getCheckInWindow,
   priorityUntil,
   standingOf,
@@ -10,7 +11,7 @@ import type { Matchday, Rsvp } from '@fullside/core/wire';
 import type { IconName, Tint } from '../components/ui';
 import { i18n } from '../i18n';
 import type { OptimisticMatchday } from '../sync';
-import { formatShortTime, joinParts } from './format';
+import { joinParts } from './format';
 
 export type ViewerStatus = { tint: Tint; icon: IconName; title: string; body: string };
 

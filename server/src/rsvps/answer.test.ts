@@ -5,6 +5,7 @@ import {
   startServerProcess,
   startTestServer,
 } from '@fullside/test';
+import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 const server = await startTestServer();
@@ -58,4 +59,84 @@ test('60 simultaneous Ins on 10 spots, across two server processes, seat exactly
   expect(toldPositions).toEqual(
     getMembershipIds(group.members).map((member) => getMembershipIds(waitlist).indexOf(member) + 1),
   );
+});
+
+test('a queued In on a full game answers 409 and stays on the waitlist', async () => {
+  const { admin, members, createMatchday } = await createTestGroup(server, { memberCount: 2 });
+  const { id } = await createMatchday({ spotLimit: 2 }, members);
+
+  const response = await admin.request('PUT', `/matchdays/${id}/rsvp`, {
+    status: 'in',
+    queued: true,
+  });
+
+  expect(response).toMatchObject({
+    status: 409,
+    body: { code: 'spots_full', params: { position: 1 } },
+  });
+  expect(getMembershipIds((await admin.get(`/matchdays/${id}`)).waitlist)).toEqual([
+    admin.membershipId,
+  ]);
+});
+
+test("an admin's answer for a member names the admin", async () => {
+  const { admin, members, createMatchday } = await createTestGroup(server, { memberCount: 1 });
+  const { id } = await createMatchday();
+  const { membershipId } = members[0];
+
+  const { confirmed } = await admin.put(`/matchdays/${id}/rsvp`, { status: 'in', membershipId });
+
+  expect(confirmed).toMatchObject([{ membershipId, answeredBy: admin.membershipId }]);
+});
+
+test('a member cannot answer for someone else', async () => {
+  const { admin, members, createMatchday } = await createTestGroup(server, { memberCount: 1 });
+  const { id } = await createMatchday();
+  const body = { status: 'out', membershipId: admin.membershipId };
+
+  expect((await members[0].request('PUT', `/matchdays/${id}/rsvp`, body)).status).toBe(403);
+});
+
+test("an admin cannot answer for another group's player", async () => {
+  const { admin, createMatchday } = await createTestGroup(server);
+  const otherGroup = await createTestGroup(server);
+  const { id } = await createMatchday();
+  const body = { status: 'in', membershipId: otherGroup.admin.membershipId };
+
+  expect((await admin.request('PUT', `/matchdays/${id}/rsvp`, body)).body.code).toBe(
+    'unknown_player',
+  );
+});
+
+test.each([
+  ['PUT', 'rsvp', { status: 'in' }],
+  ['PUT', 'check-in', {}],
+  ['PUT', 'cant-come', {}],
+  ['GET', 'log', undefined],
+  ['GET', 'calendar', undefined],
+])("%s on a draft's %s answers 404 for a member", async (method, path, body) => {
+  const { members, createMatchday } = await createTestGroup(server, { memberCount: 1 });
+  const { id } = await createMatchday();
+  await server.db.updateTable('matchdays').set({ state: 'draft' }).where('id', '=', id).execute();
+
+  expect((await members[0].request(method, `/matchdays/${id}/${path}`, body)).status).toBe(404);
+});
+
+test('with SMTP down an RSVP succeeds, and its mail arrives once SMTP is back', async () => {
+  const { members, createMatchday } = await createTestGroup(server, { memberCount: 3 });
+  const [first, , waiting] = members;
+  const { id } = await createMatchday({ spotLimit: 2 }, members);
+  const failedJobs = sql`select from graphile_worker.jobs where last_error is not null`;
+  await server.drainJobs();
+  await server.inbox.close();
+
+  const response = await first.request('PUT', `/matchdays/${id}/rsvp`, { status: 'out' });
+  await expect.poll(async () => (await failedJobs.execute(server.db)).rows).toHaveLength(1);
+  await server.inbox.reopen();
+  await server.drainJobs();
+
+  expect(response.status).toBe(200);
+  expect(
+    server.inbox.mailsTo(waiting.email).filter((mail) => mail.subject.includes("You're in")),
+  ).toHaveLength(1);
 });

@@ -1,21 +1,69 @@
-import { applyAnswer, Refusal, standingOf } from '@fullside/core';
-import type { RsvpBody } from '@fullside/core/wire';
+import {
+  applyAnswer,
+  applyCantCome,
+  applyCheckIn,
+  countFreeSpots,
+  getDisplayName,
+  Refusal,
+  standingOf,
+} from '@fullside/core';
+import type { CantComeBody, CheckInBody, RsvpBody } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { requireAdmin, type Member } from '../http';
+import { notifyAbout } from '../notices';
 import { changeSheet, seenBy } from '../sheet';
 
-export async function answer(change: Change, member: Member, matchdayId: string, body: RsvpBody) {
-  const { status, queued, membershipId = member.membershipId } = body;
-  const answeredBy = membershipId === member.membershipId ? null : member.membershipId;
-  if (answeredBy) requireAdmin(member);
+/** The player that a request is about: the caller, or `membershipId` if the caller is an admin. */
+function resolvePlayerId(member: Member, membershipId = member.membershipId) {
+  if (membershipId !== member.membershipId) requireAdmin(member);
+  return membershipId;
+}
 
+export async function setRsvp(change: Change, member: Member, matchdayId: string, body: RsvpBody) {
+  const membershipId = resolvePlayerId(member, body.membershipId);
+  const answeredBy = membershipId === member.membershipId ? null : member.membershipId;
   const sheet = await changeSheet(change, matchdayId, (before) =>
-    applyAnswer(before, { membershipId, status, answeredBy }, change.now),
+    applyAnswer(before, { membershipId, status: body.status, answeredBy }, change.now),
   );
 
   const standing = standingOf(sheet, membershipId);
-  const foundFull = standing?.status === 'waitlist' && sheet.confirmed.length >= sheet.spotLimit;
-  // Returned and not thrown, so the place on the waitlist is committed.
-  if (queued && foundFull) return new Refusal('spots_full', { position: standing.position });
+  // Returned instead of thrown, so that the waitlist row is committed.
+  if (body.queued && standing?.status === 'waitlist' && countFreeSpots(sheet) === 0)
+    return new Refusal('spots_full', { position: standing.position });
+  return seenBy(member, sheet);
+}
+
+export async function setCheckIn(
+  change: Change,
+  member: Member,
+  matchdayId: string,
+  body: CheckInBody,
+) {
+  const membershipId = resolvePlayerId(member, body.membershipId);
+  const sheet = await changeSheet(change, matchdayId, (before) =>
+    applyCheckIn(before, { membershipId, checkedIn: body.checkedIn }, change.now),
+  );
+  return seenBy(member, sheet);
+}
+
+export async function setCantCome(
+  change: Change,
+  member: Member,
+  matchdayId: string,
+  { cantCome }: CantComeBody,
+) {
+  const { membershipId } = member;
+  const sheet = await changeSheet(change, matchdayId, async (before) => {
+    const after = applyCantCome(before, membershipId, cantCome);
+    const standing = standingOf(before, membershipId);
+    if (standing?.status === 'in' && standing.rsvp.cantCome !== cantCome) {
+      await notifyAbout(change, after, {
+        kind: cantCome ? 'cant_come' : 'cant_come_withdrawn',
+        to: 'admins',
+        params: { player: getDisplayName(after, membershipId) },
+      });
+    }
+    return after;
+  });
   return seenBy(member, sheet);
 }

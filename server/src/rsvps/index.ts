@@ -1,4 +1,2 @@
-import type { Context } from '../context';
-
+export { sendDueReminders } from './reminders';
 export { rsvpRoutes } from './routes';
-export async function sendDueReminders(_context: Context) {}

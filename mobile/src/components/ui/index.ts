@@ -5,7 +5,7 @@ export { Callout, ErrorCallout } from './Callout';
 export { Card, FormCard, Section } from './Card';
 export { Chip, Segmented, UnderlineTabs, type Option } from './choices';
 export { requestConfirmation } from './confirm';
-export { Icon, IconTile, type IconName, type Tint } from './Icon';
+export { Icon, IconTile, tints, type IconName, type Tint } from './Icon';
 export { KeyboardProvider } from './keyboard';
 export { Entrance, LiveDot, Pop } from './motion';
 export { Page, PageBanner, pagePadding } from './Page';

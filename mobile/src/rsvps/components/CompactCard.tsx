@@ -15,7 +15,7 @@ export function CompactCard({ matchday, now }: MatchdayProps) {
   const { isIn, isOut, answerIn } = useAnswer(matchday);
   const { id, startsAt, timeZone, venue, state } = matchday;
   const status = getViewerStatus(matchday, now);
-  const canAnswerIn = state === 'open' && !isIn;
+  const canAnswerIn = state === 'open' && !isIn && now < new Date(startsAt);
   return (
     <View testID="matchday-row" className="flex-row items-center gap-3 px-4 py-3">
       <Touchable
