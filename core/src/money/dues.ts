@@ -13,3 +13,7 @@ export function getDuesStatus(
   if (paymentState === 'confirmed') return amountPaid < amountDue ? 'partial' : 'paid';
   return amountDue > 0 ? 'unpaid' : 'none';
 }
+
+/** True while the month has no pending or confirmed payment. */
+export const acceptsPayment = ({ status }: { status: DuesStatus }) =>
+  status === 'unpaid' || status === 'none';

@@ -12,7 +12,6 @@ type DuesRow = {
   membershipId: string;
   displayName: string;
   photoId: string | null;
-  active: boolean;
   isRegular: boolean;
   month: string;
   amountDue: number;
@@ -23,7 +22,7 @@ type DuesRow = {
 /** Reads the dues of each (membership id, month) pair that `keys` selects. Skips guests. */
 async function readDuesRows(db: Db, terms: DuesTerms, keys: RawBuilder<unknown>) {
   const { rows } = await sql<DuesRow>`
-    select p.id as membership_id, p.display_name, p.photo_id, p.active, p.is_regular, k.month,
+    select p.id as membership_id, p.display_name, p.photo_id, p.is_regular, k.month,
       coalesce(frozen.amount, open_dues.amount, 0) as amount_due,
       (select coalesce(sum(amount), 0) from ledger_entries
         where payment_id = payment.id and void_reason is null) as amount_paid,
@@ -86,7 +85,7 @@ export async function readPendingDues(db: Db, terms: DuesTerms, viewer: Viewer) 
   return (await readDuesRows(db, terms, keys)).map((row) => toDues(row, terms, viewer));
 }
 
-/** One page of months, ending at `lastMonth`. Former members appear only if they have dues in it. */
+/** One page of months, ending at `lastMonth`. It has a row for each member with dues in them. */
 export async function readDuesGrid(
   db: Db,
   terms: DuesTerms,
@@ -100,17 +99,17 @@ export async function readDuesGrid(
   );
   const keys = sql`select id, unnest(${months}::text[]) from memberships where group_id = ${groupId}`;
 
-  const rowsById = new Map<string, DuesGrid['rows'][number] & { active: boolean }>();
+  const rowsById = new Map<string, DuesGrid['rows'][number]>();
   for (const duesRow of await readDuesRows(db, terms, keys)) {
-    const { membershipId, displayName, active } = duesRow;
-    const row = rowsById.get(membershipId) ?? { membershipId, displayName, active, dues: [] };
+    const { membershipId, displayName } = duesRow;
+    const row = rowsById.get(membershipId) ?? { membershipId, displayName, dues: [] };
     row.dues.push(toDues(duesRow, terms, viewer));
     rowsById.set(membershipId, row);
   }
   return {
     months,
     rows: [...rowsById.values()]
-      .filter(({ active, dues }) => active || dues.some(({ status }) => status !== 'none'))
+      .filter(({ dues }) => dues.some(({ status }) => status !== 'none'))
       .sort((left, right) => left.displayName.localeCompare(right.displayName, 'en')),
     previousLastMonth: previousLastMonth >= firstMonth ? previousLastMonth : null,
     nextLastMonth: lastMonth < currentMonth ? addCalendarMonths(lastMonth, monthsPerPage) : null,

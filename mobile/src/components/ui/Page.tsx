@@ -1,8 +1,9 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, Surface, type Tone } from '../../theme';
+import { Surface, type Tone } from '../../theme';
 import { KeyboardStickyFooter, FormScrollView } from './keyboard';
+import { useRefreshControl } from './refresh-control';
 import { Stripes } from './Stripes';
 
 /** What every page shows under its header. The app puts the offline strip here. */
@@ -38,13 +39,8 @@ export function Page({
   const insets = useSafeAreaInsets();
   const banner = useContext(PageBanner);
   const [footerHeight, setFooterHeight] = useState(0);
-  const [refreshing, setRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   const bottomInset = aboveTabs ? 0 : insets.bottom;
-
-  function handleRefresh() {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  }
 
   return (
     <Surface tone="dark" className="flex-1 bg-page">
@@ -64,15 +60,7 @@ export function Page({
             footerHeight={footer ? footerHeight : 0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={layout === 'padded' ? pagePadding : { flexGrow: 1 }}
-            refreshControl={
-              onRefresh && (
-                <RefreshControl
-                  refreshing={refreshing}
-                  onRefresh={handleRefresh}
-                  tintColor={colors.gold}
-                />
-              )
-            }
+            refreshControl={refreshControl}
           >
             {children}
           </FormScrollView>

@@ -1,4 +1,5 @@
 import { ConfirmHost } from './confirm';
+import { PortalHost } from './portal';
 import { Row, Rows, type RowProps } from './Row';
 import { runAfterDismissal, SheetFrame, type SheetFrameProps } from './SheetFrame';
 import { ToastHost } from './toast';
@@ -7,6 +8,7 @@ import { ToastHost } from './toast';
 export function Overlays() {
   return (
     <>
+      <PortalHost />
       <ConfirmHost />
       <ToastHost />
     </>

@@ -1,0 +1,46 @@
+import type {
+  DuesGrid,
+  Finances,
+  LedgerEntry,
+  NewCashPayment,
+  NewLedgerEntry,
+  NewPayment,
+  Page,
+  Payment,
+} from '@fullside/core/wire';
+import { api } from '../api';
+import { uploadPhoto } from '../photos';
+
+export const fetchFinances = (groupId: string) => api.get<Finances>(`/groups/${groupId}/finances`);
+
+export const fetchDuesGrid = (groupId: string, lastMonth: string) =>
+  api.get<DuesGrid>(`/groups/${groupId}/dues`, { params: { lastMonth } });
+
+export const fetchLedger = (groupId: string, cursor: string | null) =>
+  api.get<Page<LedgerEntry>>(`/groups/${groupId}/ledger`, { params: { cursor } });
+
+export const addEntry = (groupId: string, entry: NewLedgerEntry, idempotencyKey: string) =>
+  api.post<LedgerEntry>(`/groups/${groupId}/ledger`, entry, {
+    headers: { 'Idempotency-Key': idempotencyKey },
+  });
+
+export const voidEntry = (groupId: string, entryId: string, reason: string) =>
+  api.post<LedgerEntry>(`/groups/${groupId}/ledger/${entryId}/void`, { reason });
+
+export const submitPayment = (groupId: string, payment: NewPayment) =>
+  api.post<Payment>(`/groups/${groupId}/payments`, payment);
+
+export const recordCashPayment = (groupId: string, payment: NewCashPayment) =>
+  api.post<Payment>(`/groups/${groupId}/cash-payments`, payment);
+
+export const uploadReceipt = (paymentId: string, uri: string) =>
+  uploadPhoto<Payment>(`/payments/${paymentId}/receipt`, uri);
+
+export const confirmPayment = (paymentId: string) =>
+  api.post<Payment>(`/payments/${paymentId}/confirm`);
+
+export const rejectPayment = (paymentId: string, reason: string) =>
+  api.post<Payment>(`/payments/${paymentId}/reject`, { reason });
+
+export const addRemainder = (paymentId: string) =>
+  api.post<Payment>(`/payments/${paymentId}/remainder`);
