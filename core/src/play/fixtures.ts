@@ -11,6 +11,7 @@ import {
   hasSameSides,
   requireFixture,
   requireTeam,
+  type FixtureSides,
 } from './selectors';
 
 const maxFixtureCount = 100;
@@ -55,6 +56,15 @@ export function addFixture<Sheet extends MatchdaySheet>(sheet: Sheet, body: AddF
   return { ...sheet, fixtures: [...sheet.fixtures, createFixture(id, createMatchup(sheet, body))] };
 }
 
+export function createLineup(sheet: MatchdaySheet, sides: FixtureSides) {
+  return getSideIds(sides).flatMap((teamId) =>
+    listPresentPlayers(sheet, requireTeam(sheet, teamId)).map(({ membershipId }) => ({
+      membershipId,
+      teamId,
+    })),
+  );
+}
+
 /**
  * Fills the lineup and moves the fixture ahead of the pending ones, so that `fixtures` is in order
  * of play. A fixture that has started already stays as it is.
@@ -69,12 +79,7 @@ export function activateFixture<Sheet extends MatchdaySheet>(
   if (fixture.state !== 'pending') return sheet;
   if (state === 'live' && findLiveFixture(sheet)) throw new Refusal('fixture_live');
 
-  const lineup = getSideIds(fixture).flatMap((teamId) =>
-    listPresentPlayers(sheet, requireTeam(sheet, teamId)).map(({ membershipId }) => ({
-      membershipId,
-      teamId,
-    })),
-  );
+  const lineup = createLineup(sheet, fixture);
   const others = sheet.fixtures.filter(({ id }) => id !== fixtureId);
   const fixtures = [
     ...others.filter((other) => other.state !== 'pending'),

@@ -4,4 +4,4 @@ export * from './matchups';
 export * from './reducer';
 export * from './selectors';
 export { assertTeamsEditable } from './lock';
-export { createFixture } from './fixtures';
+export { createFixture, createLineup } from './fixtures';

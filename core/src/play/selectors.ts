@@ -19,6 +19,9 @@ export function requireTeam({ teams }: Pick<MatchdaySheet, 'teams'>, teamId: str
   return team;
 }
 
+export const hasLockedTeams = ({ state }: Pick<MatchdaySheet, 'state'>) =>
+  state === 'locked' || state === 'live' || state === 'finished';
+
 export const findLiveFixture = ({ fixtures }: Pick<MatchdaySheet, 'fixtures'>) =>
   fixtures.find(({ state }) => state === 'live');
 
@@ -53,6 +56,9 @@ export const isSameEvent = (a: EventDetails, b: EventDetails) =>
   a.assistId === b.assistId &&
   a.minute === b.minute;
 
+export const getLineupIds = ({ lineup }: Pick<Fixture, 'lineup'>, teamId: string) =>
+  lineup.filter((entry) => entry.teamId === teamId).map(({ membershipId }) => membershipId);
+
 /** Who an event of `teamId` can name: its lineup, its current players, and those named already. */
 export function getEligiblePlayerIds(
   sheet: Pick<MatchdaySheet, 'teams'>,
@@ -60,7 +66,7 @@ export function getEligiblePlayerIds(
   teamId: string,
 ) {
   const playerIds = [
-    ...lineup.filter((entry) => entry.teamId === teamId).map((entry) => entry.membershipId),
+    ...getLineupIds({ lineup }, teamId),
     ...getTeamPlayerIds(requireTeam(sheet, teamId)),
     ...events.filter((event) => event.teamId === teamId).flatMap(getEventPlayerIds),
   ];

@@ -1,0 +1,3 @@
+import type { Fixture, Matchday } from '@fullside/core/wire';
+
+export type FixtureProps = { matchday: Matchday; fixture: Fixture };
