@@ -1,6 +1,7 @@
 export { createClient, createPhotoForm, sendRequest } from '@fullside/dev/server';
 export * from './finances';
 export * from './open-sheet';
+export * from './group-history';
 export * from './play';
 export * from './server-process';
 export * from './socket';

@@ -9,6 +9,8 @@ export type PastedLine = {
   cells: string[];
 };
 
+// A spreadsheet quotes a cell that contains a line break. Only its first line is the name.
+const multilineCell = /(^|[\t,;])"([^"\r\n]*)[\r\n][^"]*"(?=[\t,;]|$)/gm;
 const lineBreak = /\r\n|[\n\r\v\f\u0085\u2028\u2029]| +(?=\d{1,3}[.)] +\p{L})/u;
 // "[20:15, 12/01/2027] Rui: …" or "12/01/2027, 20:15 - Rui: …", as chat apps copy messages.
 const chatMessage = /^\W*(?:\[[^\]]*\d:\d\d[^\]]*\]|[\d/.]+,? \d+:\d\d[^-]* -) ([^:]+):(.*)$/;
@@ -54,4 +56,4 @@ function parseLine(rawLine: string): PastedLine {
 }
 
 export const parsePastedLines = (text: string) =>
-  text.split(lineBreak).flatMap(expandChatMessage).map(parseLine);
+  text.replace(multilineCell, '$1"$2"').split(lineBreak).flatMap(expandChatMessage).map(parseLine);

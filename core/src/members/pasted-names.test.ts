@@ -22,6 +22,8 @@ test.each([
   ['a title with a time', 'Tue 12 Jan, 20:00\nRui Costa\nAna\nZé'],
   ['a title above an empty line', 'The Old Boys\n\nRui Costa\nAna\nZé'],
   ['a column header', 'Name\nRui Costa\nAna\nZé'],
+  ['labels above a column', 'Pitch: Campo da Luz\nName\nRui Costa\nAna\nZé'],
+  ['a cell with a line break', '"Rui Costa\ninjured until May"\nAna\nZé'],
   ['commas', 'Rui Costa, Ana; Zé,'],
   ['a sentence', 'Players: Rui Costa, Ana and Zé'],
   ['one spreadsheet row', 'Rui Costa\tAna\tZé'],

@@ -14,8 +14,8 @@ type Candidate = { name: string; isHeading: boolean };
 
 const headingWord =
   /\b(names?|nomes?|nombres?|players|members|lista?|waitlist|confirmed|subs|total|football|soccer|futsal|futebol|futbol)\b/;
-// A trailing colon, a time, a date or a link.
-const headingSyntax = /:[*_,; ]*$|\d[:h/.-]\d|\d ?[ap]m\b|https?:/i;
+// A label, a link, a code fence, a time or a date.
+const headingSyntax = /[:=]|```|\d[h/.-]\d|\d ?[ap]m\b/i;
 
 const isHeadingText = (text: string) =>
   headingSyntax.test(text) || headingWord.test(searchable(text));

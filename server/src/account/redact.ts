@@ -25,27 +25,43 @@ export async function redactNotices(db: Db, groupId: string) {
   }
 }
 
-function redactReply(reply: string, membershipId: string) {
+const redactedFields = {
+  displayName: formerPlayerName,
+  payerName: formerPlayerName,
+  photoUrl: null,
+  userId: null,
+  email: undefined,
+};
+
+/** `ownIds` are the deleted user's membership id and payment ids. */
+function redactReply(reply: string, ownIds: string[]) {
   return JSON.stringify(JSON.parse(reply), (_key, value: unknown) => {
-    if (!(value instanceof Object) || !('displayName' in value)) return value;
-    const isDeletedUser = Object.values(value).includes(membershipId);
-    return isDeletedUser
-      ? { ...value, displayName: formerPlayerName, photoUrl: null, email: undefined }
-      : value;
+    if (!(value instanceof Object)) return value;
+    const fields: unknown[] = Object.values(value);
+    if (!ownIds.some((id) => fields.includes(id))) return value;
+
+    const replacements = Object.entries(redactedFields).filter(([field]) => field in value);
+    return { ...value, ...Object.fromEntries(replacements) };
   });
 }
 
 /** Rewrites other users' idempotent replies. Deleting them would let a retry run twice. */
 export async function redactStoredReplies(db: Db, groupId: string, membershipId: string) {
+  const payments = await db
+    .selectFrom('duesPayments')
+    .select('id')
+    .where((where) => where.and({ groupId, membershipId }))
+    .execute();
+  const ownIds = [membershipId, ...payments.map(({ id }) => id)];
   const groupUserIds = db.selectFrom('memberships').select('userId').where('groupId', '=', groupId);
   const rows = await db
     .selectFrom('idempotencyKeys')
     .select(['userId', 'key', 'reply'])
     .where('userId', 'in', groupUserIds)
-    .where('reply', 'like', `%${membershipId}%`)
+    .where('reply', '~', ownIds.join('|'))
     .$narrowType<{ reply: string }>()
     .execute();
-  const redacted = rows.map((row) => ({ ...row, reply: redactReply(row.reply, membershipId) }));
+  const redacted = rows.map((row) => ({ ...row, reply: redactReply(row.reply, ownIds) }));
 
   await sql`
     update idempotency_keys k set reply = r.reply
