@@ -32,7 +32,6 @@ export type Payment = z.infer<typeof Payment>;
 export const Dues = z.object({
   membershipId: Id,
   displayName: z.string(),
-  photoUrl: z.string().nullable(),
   month: Month,
   status: z.enum(duesStatuses),
   amountDue: Amount,

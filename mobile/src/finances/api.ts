@@ -11,6 +11,11 @@ import type {
 import { api } from '../api';
 import { uploadPhoto } from '../photos';
 
+/** A form keeps one key while it is open, so saving again after a lost response saves once. */
+const toRequestConfig = (idempotencyKey: string) => ({
+  headers: { 'Idempotency-Key': idempotencyKey },
+});
+
 export const fetchFinances = (groupId: string) => api.get<Finances>(`/groups/${groupId}/finances`);
 
 export const fetchDuesGrid = (groupId: string, lastMonth: string) =>
@@ -20,15 +25,13 @@ export const fetchLedger = (groupId: string, cursor: string | null) =>
   api.get<Page<LedgerEntry>>(`/groups/${groupId}/ledger`, { params: { cursor } });
 
 export const addEntry = (groupId: string, entry: NewLedgerEntry, idempotencyKey: string) =>
-  api.post<LedgerEntry>(`/groups/${groupId}/ledger`, entry, {
-    headers: { 'Idempotency-Key': idempotencyKey },
-  });
+  api.post<LedgerEntry>(`/groups/${groupId}/ledger`, entry, toRequestConfig(idempotencyKey));
 
 export const voidEntry = (groupId: string, entryId: string, reason: string) =>
   api.post<LedgerEntry>(`/groups/${groupId}/ledger/${entryId}/void`, { reason });
 
-export const submitPayment = (groupId: string, payment: NewPayment) =>
-  api.post<Payment>(`/groups/${groupId}/payments`, payment);
+export const submitPayment = (groupId: string, payment: NewPayment, idempotencyKey: string) =>
+  api.post<Payment>(`/groups/${groupId}/payments`, payment, toRequestConfig(idempotencyKey));
 
 export const recordCashPayment = (groupId: string, payment: NewCashPayment) =>
   api.post<Payment>(`/groups/${groupId}/cash-payments`, payment);

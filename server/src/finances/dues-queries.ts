@@ -2,7 +2,6 @@ import { addCalendarMonths, getDuesStatus, listMonths, toDecimal } from '@fullsi
 import type { Dues, DuesGrid, Viewer } from '@fullside/core/wire';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db';
-import { photoUrl } from '../photos';
 import { buildOpenDuesSql, type DuesTerms } from './dues-terms';
 import { toPayment, type PaymentRow } from './payment-rows';
 
@@ -11,7 +10,6 @@ const monthsPerPage = 3;
 type DuesRow = {
   membershipId: string;
   displayName: string;
-  photoId: string | null;
   isRegular: boolean;
   month: string;
   amountDue: number;
@@ -22,7 +20,7 @@ type DuesRow = {
 /** Reads the dues of each (membership id, month) pair that `keys` selects. Skips guests. */
 async function readDuesRows(db: Db, terms: DuesTerms, keys: RawBuilder<unknown>) {
   const { rows } = await sql<DuesRow>`
-    select p.id as membership_id, p.display_name, p.photo_id, p.is_regular, k.month,
+    select p.id as membership_id, p.display_name, p.is_regular, k.month,
       coalesce(frozen.amount, open_dues.amount, 0) as amount_due,
       (select coalesce(sum(amount), 0) from ledger_entries
         where payment_id = payment.id and void_reason is null) as amount_paid,
@@ -55,7 +53,6 @@ function toDues(row: DuesRow, { currency }: DuesTerms, viewer: Viewer): Dues {
     membershipId,
     displayName,
     month,
-    photoUrl: photoUrl(row.photoId),
     status: getDuesStatus(amountDue, amountPaid, payment?.state),
     amountDue: toDecimal(amountDue, currency),
     amountPaid: toDecimal(amountPaid, currency),
@@ -85,7 +82,7 @@ export async function readPendingDues(db: Db, terms: DuesTerms, viewer: Viewer) 
   return (await readDuesRows(db, terms, keys)).map((row) => toDues(row, terms, viewer));
 }
 
-/** One page of months, ending at `lastMonth`. It has a row for each member with dues in them. */
+/** One page of months up to `lastMonth`, with a row for each member who has dues in them. */
 export async function readDuesGrid(
   db: Db,
   terms: DuesTerms,

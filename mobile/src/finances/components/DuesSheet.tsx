@@ -13,21 +13,24 @@ import { RejectSheet } from './reason-sheets';
 
 export type DuesProps = { group: Group; finances: Finances; dues: Dues };
 
+type DuesSheetProps = DuesProps & { onClose: () => void };
 type FormName = 'pay' | 'recordCash' | 'reject';
+type AdminButtonsProps = DuesSheetProps & { onOpenForm: (form: FormName) => void };
 
-function AdminButtons({
-  group,
-  dues,
-  onOpenForm,
-}: DuesProps & { onOpenForm: (form: FormName) => void }) {
+function AdminButtons({ group, dues, onClose, onOpenForm }: AdminButtonsProps) {
   const { t } = useTranslation();
-  const confirm = useConfirmPayment(group);
+  const confirm = useConfirmPayment(group, onClose);
   const remainder = useFinanceMutation(group.id, addRemainder);
   const { payment, status } = dues;
 
   if (!payment || acceptsPayment(dues)) {
     return (
-      <Button label={t('finances.actions.recordCash')} onPress={() => onOpenForm('recordCash')} />
+      <Button
+        variant="secondary"
+        icon="cash-outline"
+        label={t('finances.actions.recordCash')}
+        onPress={() => onOpenForm('recordCash')}
+      />
     );
   }
   if (status === 'partial') {
@@ -60,7 +63,7 @@ function AdminButtons({
 }
 
 /** One member's dues for one month, with what the viewer can do next. A form replaces the sheet. */
-export function DuesSheet(props: DuesProps & { onClose: () => void }) {
+export function DuesSheet(props: DuesSheetProps) {
   const { group, finances, dues, onClose } = props;
   const { t } = useTranslation();
   const [openForm, setOpenForm] = useState<FormName>();

@@ -26,12 +26,12 @@ export function EntryRow({ group, entry }: { group: Group; entry: LedgerEntry })
       >
         <IconTile name={icon} tint={tint} />
         <View className="flex-1">
-          <View className="flex-row gap-3">
+          <View className="flex-row flex-wrap gap-x-3">
             <Text
               weight="semibold"
               color={voidReason ? 'muted' : 'ink'}
               numberOfLines={1}
-              className="flex-1"
+              className="grow basis-24"
             >
               {entry.payerName ?? entry.category}
             </Text>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import {
   EmptyState,
+  ErrorCallout,
   pagePadding,
   QueryState,
   Rows,
@@ -53,7 +54,12 @@ export function LedgerPane({ group }: { group: Group }) {
               </Section>
             )}
             ListEmptyComponent={<EmptyLedger group={group} />}
-            ListFooterComponent={<ShowMore query={ledgerQuery} />}
+            ListFooterComponent={
+              <View className="gap-3">
+                {ledgerQuery.isFetchNextPageError && <ErrorCallout error={ledgerQuery.error} />}
+                <ShowMore query={ledgerQuery} />
+              </View>
+            }
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={pagePadding}
             refreshControl={refreshControl}

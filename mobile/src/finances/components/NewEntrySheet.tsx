@@ -41,7 +41,6 @@ type NewEntrySheetProps = { group: Group; finances: Finances; onClose: () => voi
 export function NewEntrySheet({ group, finances, onClose }: NewEntrySheetProps) {
   const { t } = useTranslation();
   const { currency } = group;
-  // One key for the sheet's lifetime, so that saving again after a lost response adds no duplicate.
   const [idempotencyKey] = useState(randomUUID);
   const finishSave = useFinishSave(group.id, onClose);
   const today = toWallTime(getServerTime(), group.timeZone).date;

@@ -1,5 +1,7 @@
 import { formatMonth } from '@fullside/core';
 import type { Dues, Group } from '@fullside/core/wire';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api';
 import { AmountField, FormSheet, useForm } from '../../components/form';
@@ -13,16 +15,18 @@ type PaySheetProps = { group: Group; dues: Dues; onClose: () => void };
 
 export function PaySheet({ group, dues, onClose }: PaySheetProps) {
   const { t } = useTranslation();
+  const [idempotencyKey] = useState(randomUUID);
   const finishSave = useFinishSave(group.id, onClose);
   const form = useForm({
     initialValues: { amount: toInitialAmount(dues.amountDue), method: '', receiptUri: '' },
     schema: createPaymentSchema(group.currency),
-    submit: ({ amount, method }) => submitPayment(group.id, { month: dues.month, amount, method }),
+    submit: ({ amount, method }) =>
+      submitPayment(group.id, { month: dues.month, amount, method }, idempotencyKey),
     async onSaved(payment, { receiptUri }) {
       try {
         if (receiptUri) await uploadReceipt(payment.id, receiptUri);
       } catch (error) {
-        // The payment is saved, so the form closes: submitting it again would be refused.
+        // The payment is saved, so the form closes. The dues sheet offers the upload again.
         const body = t('finances.receipt.uploadFailedBody', { problem: getErrorMessage(error) });
         return finishSave(t('finances.receipt.uploadFailed'), {
           body,

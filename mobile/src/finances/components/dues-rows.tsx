@@ -3,9 +3,8 @@ import type { Dues } from '@fullside/core/wire';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, IconButton, Row } from '../../components/ui';
+import { Badge, Button, Row } from '../../components/ui';
 import { i18n } from '../../i18n';
-import { Avatar } from '../../photos';
 import { formatStatus, statusStyles } from '../format';
 import { useConfirmPayment } from '../hooks';
 import { DuesSheet, type DuesProps } from './DuesSheet';
@@ -51,17 +50,15 @@ export function PendingDuesRow(props: DuesProps) {
     <View className="flex-row items-center pr-3">
       <View className="flex-1">
         <Row
-          leading={<Avatar person={dues} />}
           title={displayName}
           subtitle={[amount, formatCalendarDate(month, 'MMM'), payment.method].join(' · ')}
           onPress={() => setIsOpen(true)}
-          trailing={null}
         />
       </View>
-      <IconButton
-        variant="good"
-        icon="checkmark"
-        label={t('finances.payment.confirmLabel', {
+      <Button
+        compact
+        label={t('finances.payment.confirm')}
+        aria-label={t('finances.payment.confirmLabel', {
           player: displayName,
           month: formatMonth(month),
         })}

@@ -20,31 +20,31 @@ export function UpgradeSheet({ groupId, name, onClose }: ExceededLimit & { onClo
     );
   }
 
+  const footer = (
+    <>
+      {planQuery.data && (
+        <UpgradeActions groupId={groupId} plan={planQuery.data} onUpgraded={onClose} />
+      )}
+      <Button compact variant="secondary" label={t('plan.prompt.dismiss')} onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet
-      title={t('plan.prompt.title')}
-      subtitle={reason}
-      onClose={onClose}
-      footer={<Button variant="secondary" label={t('plan.prompt.dismiss')} onPress={onClose} />}
-    >
+    <Sheet title={t('plan.prompt.title')} subtitle={reason} onClose={onClose} footer={footer}>
       <QueryState query={planQuery}>
         {(plan) => (
-          <>
-            <Rows>
-              <UsageMeter plan={plan} name={name} />
-              <Row
-                icon="infinite-outline"
-                title={t('plan.name.pro')}
-                subtitle={t('plan.prompt.benefit')}
-              />
-              <Row
-                icon="speedometer-outline"
-                title={t('plan.name.free')}
-                subtitle={t(`plan.prompt.alternative.${name}`, { date: formatResetDate(plan) })}
-              />
-            </Rows>
-            <UpgradeActions groupId={groupId} plan={plan} onUpgraded={onClose} />
-          </>
+          <Rows>
+            <UsageMeter plan={plan} name={name} />
+            <Row
+              icon="infinite-outline"
+              title={t('plan.name.pro')}
+              subtitle={t('plan.prompt.benefit')}
+            />
+            <Row
+              icon="speedometer-outline"
+              title={t('plan.name.free')}
+              subtitle={t(`plan.prompt.alternative.${name}`, { date: formatResetDate(plan) })}
+            />
+          </Rows>
         )}
       </QueryState>
     </Sheet>
