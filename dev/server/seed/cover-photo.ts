@@ -46,9 +46,9 @@ function drawSkyline({ buildings, windows, trees }: Palette) {
 }
 
 const drawFloodlight = (x: number, { lightOpacity }: Palette) => `
-  <g transform="translate(${x} -350)">
+  <g transform="translate(${x} -316)">
     <circle r="420" fill="url(#glow)" opacity="${lightOpacity}"/>
-    <rect x="-5" width="10" height="350" fill="#59607A"/>
+    <rect x="-5" width="10" height="316" fill="#59607A"/>
     <rect x="-56" y="-36" width="112" height="62" rx="8" fill="#59607A"/>
     ${repeatShape(8, (index) => `<circle cx="${(index % 4) * 26 - 39}" cy="${Math.floor(index / 4) * 26 - 18}" r="11" fill="#FFFBEA"/>`)}
     <circle r="130" fill="url(#glow)" opacity="${lightOpacity}"/>
@@ -81,7 +81,7 @@ function drawTeam() {
       isCrouching: true,
     });
   });
-  const ball = `<g transform="translate(0 222)">
+  const ball = `<g transform="translate(402 214)">
     <ellipse cy="28" rx="36" ry="8" opacity=".3"/><circle r="30" fill="#FFF"/>
     <path d="M0-11L11-3L7 10H-7L-11-3Z" fill="#171717"/>
     ${repeatShape(5, (index) => `<path d="M0-20L9-28.6Q0-31.5-9-28.6Z" fill="#171717" transform="rotate(${index * 72})"/>`)}
@@ -109,7 +109,7 @@ export function renderCoverPhoto({ lighting, width, height }: CoverPhotoOptions)
     </defs>
     <g transform="translate(${width / 2} ${height / 2}) scale(${scale})">
       <rect x="${-sceneExtent}" y="${-sceneExtent}" width="${sceneExtent * 2}" height="${sceneExtent}" fill="url(#sky)"/>
-      ${drawSkyline(palette)}${drawFloodlight(-480, palette)}${drawFloodlight(480, palette)}
+      ${drawSkyline(palette)}${drawFloodlight(-500, palette)}${drawFloodlight(500, palette)}
       ${drawPitch(palette)}${drawTeam()}
     </g>
   </svg>`;

@@ -7,11 +7,15 @@ import {
 import type { Matchday } from '@fullside/core/wire';
 import { i18n } from '../i18n';
 
-/** Returns "Ana, Bruno +2" when `people` has more than `maxCount` entries. */
+/** Shortens "Ana Sofia Ribeiro" to "Ana R.". A last word that is not capitalized is no surname. */
+export const abbreviateName = (name: string) =>
+  name.replace(/^(\S+) (?:.* )?(\p{Lu})\S+$/u, '$1 $2.');
+
+/** Returns one person's full name, or up to `maxCount` abbreviated ones: "Ana R., Bruno F. +2". */
 export function formatNames(people: { displayName: string }[], maxCount: number) {
   const names = people
     .slice(0, maxCount)
-    .map((person) => person.displayName)
+    .map(({ displayName }) => (people.length > 1 ? abbreviateName(displayName) : displayName))
     .join(', ');
   const count = people.length - maxCount;
   return count > 0 ? i18n.t('results.moreNames', { names, count }) : names;

@@ -5,7 +5,6 @@ import {
   formatAdvancingTeam,
   formatDayTotals,
   formatMatchdayDate,
-  formatNames,
   formatScoreLine,
   formatStanding,
 } from '../results';
@@ -20,7 +19,7 @@ function formatOutcome(summary: ResultSummary) {
 
 function formatScorers({ leaders }: ResultSummary) {
   const scorers = leaders.goals
-    .map(({ player, count }) => i18n.t('share.scorer', { names: player.displayName, count }))
+    .map(({ player, count }) => i18n.t('share.scorer', { name: player.displayName, count }))
     .join(', ');
   return scorers && i18n.t('share.text.scorers', { scorers });
 }
@@ -31,7 +30,7 @@ const formatAwards = (awards: Award[]) =>
     .map(({ category, winners }) =>
       i18n.t('share.text.award', {
         category: i18n.t(`awards.category.${category}`),
-        names: formatNames(winners, winners.length),
+        names: winners.map((winner) => winner.displayName).join(', '),
       }),
     )
     .join('\n');

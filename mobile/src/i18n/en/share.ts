@@ -9,7 +9,7 @@ export const share = {
   renderFailed: "The image couldn't be made",
   renderFailedBody: 'Try again, or share the result as text.',
   photoUnavailable: "The cover photo didn't load, so the image shows a pitch instead.",
-  scorer: '{{names}} ({{count}})',
+  scorer: '{{name}} ({{count}})',
   text: {
     heading: '⚽ {{group}}, {{date}}',
     scorers: 'Scorers: {{scorers}}',

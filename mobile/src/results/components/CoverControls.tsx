@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ApiError, getErrorMessage } from '../../api';
-import { Button, Callout, IconButton, requestConfirmation, Text } from '../../components/ui';
+import { Button, Callout, IconButton, Meter, requestConfirmation, Text } from '../../components/ui';
 import { PhotoSourceSheet } from '../../photos';
 import { useCoverRemoval, useCoverUpload } from '../hooks';
 
@@ -24,9 +24,7 @@ function UploadProgress({ progress }: { progress: number }) {
         </Text>
         <Text variant="small" color="muted">{`${percent}%`}</Text>
       </View>
-      <View className="h-1.5 overflow-hidden rounded-full bg-line">
-        <View className="h-full rounded-full bg-gold" style={{ width: `${percent}%` }} />
-      </View>
+      <Meter fraction={progress} />
     </View>
   );
 }

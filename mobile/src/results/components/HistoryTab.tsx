@@ -1,9 +1,10 @@
 import { formatInZone } from '@fullside/core';
 import type { Group, HistoryEntry } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList } from 'react-native';
+import { queryKeys } from '../../api';
 import {
   Button,
   EmptyState,
@@ -12,9 +13,9 @@ import {
   QueryState,
   Section,
   ShowMore,
+  useRefreshControl,
 } from '../../components/ui';
 import { GroupTab } from '../../groups';
-import { colors } from '../../theme';
 import { useHistory } from '../hooks';
 import { HistoryCard } from './HistoryCard';
 
@@ -54,13 +55,11 @@ function EmptyHistory({ group: { id: groupId, viewer } }: { group: Group }) {
 }
 
 function HistoryList({ group }: { group: Group }) {
+  const queryClient = useQueryClient();
   const history = useHistory(group.id);
-  const [isRefreshing, setRefreshing] = useState(false);
-
-  function handleRefresh() {
-    setRefreshing(true);
-    void history.refetch().finally(() => setRefreshing(false));
-  }
+  const refreshControl = useRefreshControl(() =>
+    queryClient.invalidateQueries({ queryKey: queryKeys.history(group.id) }),
+  );
 
   return (
     <QueryState query={history} inset>
@@ -79,13 +78,7 @@ function HistoryList({ group }: { group: Group }) {
             </Section>
           )}
           contentContainerStyle={pagePadding}
-          refreshControl={
-            <RefreshControl
-              refreshing={isRefreshing && !history.isPaused}
-              onRefresh={handleRefresh}
-              tintColor={colors.gold}
-            />
-          }
+          refreshControl={refreshControl}
           ListEmptyComponent={<EmptyHistory group={group} />}
           ListFooterComponentStyle={{ gap: 12 }}
           ListFooterComponent={

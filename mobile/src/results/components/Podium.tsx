@@ -2,63 +2,47 @@ import type { PodiumStep } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '../../components/ui';
-import { Avatar } from '../../photos';
-import { formatNames } from '../format';
+import { SpreadPlayers, StackedPlayers } from './PodiumPlayers';
 
-const maxVisiblePlayers = 3;
-const blockHeights = ['min-h-[92px]', 'min-h-[72px]', 'min-h-[56px]'];
-/** Left to right. */
-const displayedRanks = [2, 1, 3];
+const blockHeights = ['min-h-[88px]', 'min-h-[68px]', 'min-h-[52px]'];
+const ranksLeftToRight = [2, 1, 3];
+const maxColumnCount = 4;
+/** A podium of one step has room for two rows of three. */
+const maxSingleStepCount = 6;
 
-function Step({ step, onPress }: { step: PodiumStep; onPress: () => void }) {
+type StepProps = { step: PodiumStep; isSpread: boolean; isCrowded: boolean; onPress: () => void };
+
+function Step({ step, isSpread, isCrowded, onPress }: StepProps) {
   const { t } = useTranslation();
   const { rank, count, players } = step;
   const isFirst = rank === 1;
-  const isShared = players.length > 1;
-  const namedPlayers =
-    players.length > maxVisiblePlayers ? players.slice(0, maxVisiblePlayers - 1) : players;
   const goals = t('results.count.goals', { count });
+  const rankKey = players.length > 1 ? 'results.leaders.sharedRank' : 'results.leaders.rank';
   return (
     <Touchable
-      aria-label={`${rank}. ${formatNames(players, maxVisiblePlayers)}: ${goals}`}
+      aria-label={`${rank}. ${players.map((player) => player.displayName).join(', ')}: ${goals}`}
       onPress={onPress}
-      className="max-w-40 flex-1 items-center"
+      className="items-center"
+      style={{ flex: isSpread ? (players.length + 1) / 2 : 1 }}
     >
-      {isFirst && <Icon name="trophy" size={18} color="accent" />}
-      <View className="my-1 flex-row">
-        {players.slice(0, maxVisiblePlayers).map((player) => (
-          <View
-            key={player.membershipId}
-            className={`-mx-1.5 rounded-full border-2 ${isFirst ? 'border-gold' : 'border-card'}`}
-          >
-            <Avatar person={player} size={isShared ? 'medium' : 'large'} />
-          </View>
-        ))}
-      </View>
-      {namedPlayers.map((player) => (
-        <Text
-          key={player.membershipId}
-          variant={isShared ? 'caption' : 'small'}
-          weight="bold"
-          numberOfLines={isShared ? 1 : 2}
-          className="self-stretch text-center"
-        >
-          {player.displayName}
-        </Text>
-      ))}
-      {namedPlayers.length < players.length && (
-        <Text variant="caption" color="muted">
-          {t('results.leaders.more', { count: players.length - namedPlayers.length })}
-        </Text>
+      {isFirst && (
+        <View className="mb-1">
+          <Icon name="trophy" size={18} color="accent" />
+        </View>
+      )}
+      {isSpread ? (
+        <SpreadPlayers step={step} isCrowded={isCrowded} />
+      ) : (
+        <StackedPlayers step={step} />
       )}
       <View
         className={`mt-2 items-center justify-center self-stretch rounded-t-field ${blockHeights[rank - 1]} ${isFirst ? 'bg-gold' : 'bg-row'}`}
       >
         <Text
-          variant={isFirst ? 'heading' : 'body'}
+          variant={isFirst ? 'bar' : 'small'}
           weight="bold"
           color={isFirst ? 'coal' : 'ink'}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1.2}
           className="text-center"
         >
           {goals}
@@ -69,10 +53,7 @@ function Step({ step, onPress }: { step: PodiumStep; onPress: () => void }) {
           color={isFirst ? 'coal' : 'muted'}
           className="text-center"
         >
-          {t(isShared ? 'results.leaders.sharedRank' : 'results.leaders.rank', {
-            count: rank,
-            ordinal: true,
-          })}
+          {t(rankKey, { count: rank, ordinal: true })}
         </Text>
       </View>
     </Touchable>
@@ -83,12 +64,24 @@ type PodiumProps = { steps: PodiumStep[]; onPressStep: (step: PodiumStep) => voi
 
 /** Tied players share one step. */
 export function Podium({ steps, onPressStep }: PodiumProps) {
+  const playerCount = steps.flatMap((step) => step.players).length;
+  const hasRoomForAll = playerCount <= (steps.length === 1 ? maxSingleStepCount : maxColumnCount);
   return (
-    <Card flush testID="podium" className="flex-row items-end justify-center gap-1.5 px-3 pt-3">
-      {displayedRanks
+    <Card
+      flush
+      testID="podium"
+      className={`flex-row items-end gap-1.5 pt-3 ${playerCount === 1 ? 'px-20' : 'px-4'}`}
+    >
+      {ranksLeftToRight
         .flatMap((rank) => steps.filter((step) => step.rank === rank))
         .map((step) => (
-          <Step key={step.rank} step={step} onPress={() => onPressStep(step)} />
+          <Step
+            key={step.rank}
+            step={step}
+            isSpread={hasRoomForAll || step.players.length === 1}
+            isCrowded={steps.length > 1 && playerCount === maxColumnCount}
+            onPress={() => onPressStep(step)}
+          />
         ))}
     </Card>
   );

@@ -32,9 +32,9 @@ export function ResultHero({ matchday, summary }: { matchday: Matchday; summary:
       <View className="absolute inset-x-0 top-0">
         {!cover.isLoading && <CoverBackdrop photo={cover.data} minAspectRatio={1.1} />}
       </View>
-      <View style={{ aspectRatio: 1.75 }} />
-      <View className="gap-3 px-5 pb-4">
-        <Scrim opacities={[0, 0.66, 0.8, 0.9, 1]} style={{ top: -48 }} />
+      <View style={{ aspectRatio: 1.62 }} />
+      <View className="gap-3 px-4 pb-4">
+        <Scrim opacities={[0, 0.66, 0.8, 0.9, 1]} style={{ top: -40 }} />
         <Outcome summary={summary} />
         <Text variant="caption" color="muted" numberOfLines={2} className="text-center">
           {details.filter(Boolean).join(' · ')}

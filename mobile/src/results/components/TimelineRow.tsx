@@ -58,7 +58,7 @@ export function TimelineRow(props: TimelineRowProps) {
         <Text
           variant="small"
           weight={event.type === 'tackle' ? 'regular' : 'bold'}
-          numberOfLines={2}
+          numberOfLines={3}
           className={alignment}
         >
           {player?.displayName ?? typeLabel}
@@ -73,7 +73,7 @@ export function TimelineRow(props: TimelineRowProps) {
           </Text>
         )}
         {assistant && (
-          <Text variant="caption" color="muted" numberOfLines={2} className={alignment}>
+          <Text variant="caption" color="muted" className={alignment}>
             {t('results.highlights.assist', { name: assistant.displayName })}
           </Text>
         )}

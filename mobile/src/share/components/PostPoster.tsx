@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Wordmark } from '../../components/ui';
 import { CoverBackdrop, formatMatchdayDate, Scrim } from '../../results';
+import { truncateText } from '../truncate';
 import type { PosterProps } from './poster-props';
 import { PosterOutcome } from './PosterOutcome';
 import { PosterScorers } from './PosterScorers';
@@ -13,13 +14,13 @@ export function PostPoster({ matchday, summary, cover }: PosterProps) {
   return (
     <View className="flex-1 justify-between">
       <View className="absolute inset-x-0 top-0">
-        <CoverBackdrop {...cover} minAspectRatio={1.1} />
+        <CoverBackdrop {...cover} minAspectRatio={1.15} />
       </View>
       <View className="flex-row items-center" style={[padding, { gap: 12 * unit }]}>
-        <Scrim opacities={[0.85, 0.75, 0.58, 0.2, 0]} style={{ bottom: -28 * unit }} />
+        <Scrim opacities={[0.9, 0.82, 0.68, 0.25, 0]} style={{ bottom: -28 * unit }} />
         <View className="flex-1">
           <PosterText variant="name" numberOfLines={1}>
-            {matchday.groupName}
+            {truncateText(matchday.groupName, 30)}
           </PosterText>
           <PosterText variant="caption">{formatMatchdayDate(matchday)}</PosterText>
         </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bib } from '../../components/ui';
 import { formatAdvancingTeam } from '../../results';
+import { truncateText } from '../truncate';
 import { PosterText, usePosterUnit } from './PosterText';
 
 function PosterTeam({ game, side }: { game: GameSummary; side: GameSide }) {
@@ -12,7 +13,7 @@ function PosterTeam({ game, side }: { game: GameSummary; side: GameSide }) {
     <View className="flex-1 items-center">
       <Bib color={color} size={32 * unit} />
       <PosterText variant="body" centered numberOfLines={3} style={{ alignSelf: 'stretch' }}>
-        {name}
+        {truncateText(name, 22)}
       </PosterText>
     </View>
   );

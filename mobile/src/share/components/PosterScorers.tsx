@@ -1,7 +1,9 @@
 import { buildPodium, type ResultSummary } from '@fullside/core';
+import type { Player } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatNames } from '../../results';
+import { truncateText } from '../truncate';
 import { PosterRow } from './PosterRow';
 import { PosterText, usePosterUnit } from './PosterText';
 
@@ -12,6 +14,11 @@ export function PosterScorers({ summary, compact }: PosterScorersProps) {
   const { t } = useTranslation();
   const unit = usePosterUnit();
   const steps = buildPodium(summary.leaders.goals);
+  const isNarrow = compact && steps.length > 1;
+  const formatScorers = (players: Player[]) =>
+    isNarrow
+      ? truncateText(formatNames(players, 3), 34)
+      : truncateText(formatNames(players, 4), 46);
 
   if (summary.games.length > 0 && summary.goalCount === 0) {
     return (
@@ -30,7 +37,7 @@ export function PosterScorers({ summary, compact }: PosterScorersProps) {
               {t('results.count.goals', { count })}
             </PosterText>
             <PosterText variant="caption" centered numberOfLines={2}>
-              {formatNames(players, 2)}
+              {formatScorers(players)}
             </PosterText>
           </View>
         ))}
@@ -43,9 +50,9 @@ export function PosterScorers({ summary, compact }: PosterScorersProps) {
         {t('results.leaders.goals')}
       </PosterText>
       {steps.map(({ rank, count, players }) => (
-        <PosterRow key={rank} height={26}>
-          <PosterText variant="body" numberOfLines={1} style={{ flex: 1, marginRight: 8 * unit }}>
-            {formatNames(players, 2)}
+        <PosterRow key={rank} minHeight={26}>
+          <PosterText variant="body" numberOfLines={2} style={{ flex: 1, marginRight: 8 * unit }}>
+            {formatScorers(players)}
           </PosterText>
           <PosterText variant="body" color="gold">
             {t('results.count.goals', { count })}

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bib } from '../../components/ui';
 import { formatDayTotals, formatStandingCell, standingColumns } from '../../results';
+import { truncateText } from '../truncate';
 import { PosterRow } from './PosterRow';
 import { PosterText, usePosterUnit } from './PosterText';
 
 export function PosterTable({ summary, compact }: { summary: ResultSummary; compact: boolean }) {
   const { t } = useTranslation();
   const unit = usePosterUnit();
-  const cellStyle = { width: 29 * unit };
+  const cellStyle = { width: 28 * unit };
   return (
     <View>
       <View className="flex-row" style={{ paddingBottom: 4 * unit }}>
@@ -25,7 +26,7 @@ export function PosterTable({ summary, compact }: { summary: ResultSummary; comp
       {summary.standings.map((standing) => {
         const color = standing.rank === 1 ? 'gold' : 'white';
         return (
-          <PosterRow key={standing.teamId} height={compact ? 26 : 32}>
+          <PosterRow key={standing.teamId} minHeight={compact ? 26 : 32}>
             <PosterText variant="body" color={color} style={{ width: 14 * unit }}>
               {standing.rank}
             </PosterText>
@@ -36,7 +37,7 @@ export function PosterTable({ summary, compact }: { summary: ResultSummary; comp
               numberOfLines={1}
               style={{ flex: 1, marginLeft: 5 * unit }}
             >
-              {standing.team.name}
+              {truncateText(standing.team.name, 15)}
             </PosterText>
             {standingColumns.map((column) => (
               <PosterText

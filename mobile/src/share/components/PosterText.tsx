@@ -9,6 +9,7 @@ export const usePosterUnit = () => useContext(PosterUnitContext);
 const variants = {
   score: { size: 84, lineHeight: 96, tracking: -2, fontFamily: fonts.bold },
   compactScore: { size: 58, lineHeight: 68, tracking: -1, fontFamily: fonts.bold },
+  headline: { size: 29, lineHeight: 37, tracking: 0, fontFamily: fonts.bold },
   title: { size: 21, lineHeight: 27, tracking: 0, fontFamily: fonts.bold },
   name: { size: 15, lineHeight: 21, tracking: 0, fontFamily: fonts.bold },
   body: { size: 12.5, lineHeight: 18, tracking: 0, fontFamily: fonts.semibold },
