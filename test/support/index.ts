@@ -10,3 +10,4 @@ export * from './test-series';
 export * from './test-server';
 export * from './tournaments';
 export * from './results';
+export * from './played-sheet';
