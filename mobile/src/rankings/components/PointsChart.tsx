@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Callout, Card, ErrorBoundary, Text } from '../../components/ui';
 
-const maxBarCount = 7;
+const maxBarCount = 6;
 
 const BarChart = lazy(async () => {
   const { loadSkia } = await import('../load-skia');

@@ -21,7 +21,7 @@ function LeaderTile({ player, onPress }: { player: RankedPlayer; onPress: () => 
         <Badge label={rank} {...(player.rank === 1 && { tint: 'accent', icon: 'trophy' })} />
       </View>
       <Text
-        variant="small"
+        variant="caption"
         weight="semibold"
         numberOfLines={2}
         className="grow self-stretch text-center"
