@@ -12,6 +12,9 @@ export const canEditMatchday = ({ state }: HasState) =>
 /** Whether `spotLimit` and `teamCount` can still change. */
 export const canResizeMatchday = ({ state }: HasState) => state === 'draft' || state === 'open';
 
+/** Members cannot see a draft, and those in a live matchday are already at the venue. */
+export const announcesEdits = ({ state }: HasState) => state === 'open' || state === 'locked';
+
 function clearCheckIns(sheet: MatchdaySheet): MatchdaySheet {
   const clear = (rsvps: Rsvp[]) => rsvps.map((rsvp) => ({ ...rsvp, checkedInAt: null }));
   return { ...sheet, confirmed: clear(sheet.confirmed), waitlist: clear(sheet.waitlist) };

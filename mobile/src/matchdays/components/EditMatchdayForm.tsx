@@ -1,4 +1,9 @@
-import { canResizeMatchday, formatKickoff } from '@fullside/core';
+import {
+  announcesEdits,
+  canResizeMatchday,
+  formatKickoff,
+  type MatchdayState,
+} from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -8,7 +13,7 @@ import { FormScreen, ToggleField, useForm } from '../../components/form';
 import { Callout, requestConfirmation, showToast, Text } from '../../components/ui';
 import { editMatchday } from '../api';
 import { getEditPreview } from '../edit-preview';
-import { matchdaySchema, toFormValues, toMatchdayPatch } from '../form-values';
+import { matchdaySchema, toFormValues, toMatchdayPatch, type MatchdayForm } from '../form-values';
 import { useCacheMatchday } from '../hooks';
 import { MatchLengthField, RepeatWeeklyField } from './fields';
 import { KickoffFields } from './KickoffFields';
@@ -26,6 +31,26 @@ function MovesCallout({ kind, names }: { kind: keyof typeof moveStyles; names: s
   if (names.length === 0) return null;
   const title = t(`matchdays.edit.${kind}`, { count: names.length });
   return <Callout {...moveStyles[kind]} title={title} text={names.join(', ')} />;
+}
+
+function EditFooter({ form, state }: { form: MatchdayForm; state: MatchdayState }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {form.initialValues.repeatsWeekly && form.values.repeatsWeekly && (
+        <ToggleField
+          form={form}
+          name="appliesToSeries"
+          label={t('matchdays.edit.appliesToSeries')}
+        />
+      )}
+      {announcesEdits({ state }) && (
+        <Text variant="caption" color="muted" className="text-center">
+          {t('matchdays.edit.announcement')}
+        </Text>
+      )}
+    </>
+  );
 }
 
 export function EditMatchdayForm({ matchday }: { matchday: Matchday }) {
@@ -60,22 +85,16 @@ export function EditMatchdayForm({ matchday }: { matchday: Matchday }) {
     if (confirmed) form.submit();
   }
 
-  const isAnnounced = hasChanges && (state === 'open' || state === 'locked');
   return (
     <FormScreen
       form={{ ...form, submit: () => void confirmAndSubmit() }}
       title={t('matchdays.edit.title')}
       subtitle={formatKickoff(matchday.startsAt, timeZone)}
       submitLabel={t('matchdays.edit.submit')}
-      footer={
-        isAnnounced && (
-          <Text variant="caption" color="muted" className="text-center">
-            {t('matchdays.edit.announcement')}
-          </Text>
-        )
-      }
+      footer={hasChanges && <EditFooter form={form} state={state} />}
     >
       <KickoffFields form={form} timeZone={timeZone} />
+      {state === 'open' && <PriorityCallout group={matchday} values={form.values} />}
       <VenueField form={form} groupId={matchday.groupId} />
       {canResizeMatchday(matchday) ? (
         <SizeFields form={form} />
@@ -86,15 +105,6 @@ export function EditMatchdayForm({ matchday }: { matchday: Matchday }) {
       <MovesCallout kind="promoted" names={promotedNames} />
       <MatchLengthField form={form} />
       {state !== 'draft' && <RepeatWeeklyField form={form} />}
-      {hasChanges && initialValues.repeatsWeekly && form.values.repeatsWeekly && (
-        <ToggleField
-          form={form}
-          name="appliesToSeries"
-          label={t('matchdays.edit.appliesToSeries')}
-          hint={t('matchdays.edit.appliesToSeriesHint')}
-        />
-      )}
-      {state === 'open' && <PriorityCallout group={matchday} values={form.values} />}
     </FormScreen>
   );
 }

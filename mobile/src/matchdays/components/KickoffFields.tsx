@@ -50,10 +50,10 @@ export function KickoffFields({ form, timeZone }: KickoffFieldsProps) {
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-x-2 gap-y-4">
-        <View className="grow basis-44">
+        <View className="grow basis-36 android:basis-48">
           <DateTimeField form={form} name="date" mode="date" label={t('matchdays.form.date')} />
         </View>
-        <View className="grow basis-28">
+        <View className="grow basis-32 android:basis-28">
           <DateTimeField form={form} name="time" mode="time" label={t('matchdays.form.time')} />
         </View>
       </View>

@@ -54,6 +54,7 @@ function SeriesCallout({ group, values }: { group: Group; values: MatchdayValues
 export function NewMatchdayForm({ group, defaults }: { group: Group; defaults: MatchdayDefaults }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const cacheMatchday = useCacheMatchday();
   // Saving again after a lost response must not create a second matchday.
   const [idempotencyKey] = useState(() => randomUUID());
@@ -69,22 +70,24 @@ export function NewMatchdayForm({ group, defaults }: { group: Group; defaults: M
       navigation.dispatch(StackActions.replace('Matchday', { matchdayId: matchday.id }));
     },
   });
+  const startsAt = getStartsAt(form.values, group.timeZone);
+  const isPast = startsAt !== null && new Date(startsAt) < now;
 
   return (
     <FormScreen
       form={form}
       title={t('matchdays.create.title')}
       subtitle={group.name}
-      submitLabel={t('matchdays.create.submit')}
+      submitLabel={t(isPast ? 'common.save' : 'matchdays.create.submit')}
       footer={<QuotaNote groupId={group.id} />}
     >
       <KickoffFields form={form} timeZone={group.timeZone} />
+      <PriorityCallout group={group} values={form.values} />
       <SeriesCallout group={group} values={form.values} />
       <VenueField form={form} groupId={group.id} />
       <SizeFields form={form} defaultSpotLimit={group.defaultSpotLimit} />
       <MatchLengthField form={form} />
       <RepeatWeeklyField form={form} />
-      <PriorityCallout group={group} values={form.values} />
     </FormScreen>
   );
 }

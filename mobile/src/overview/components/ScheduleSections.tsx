@@ -11,10 +11,13 @@ import { SetupSteps } from './SetupSteps';
 
 type ScheduleProps = { group: Group; schedule: CachedSchedule };
 
+/** The next matchday, or else the draft that the plan is blocking. */
+const getHeroMatchdayId = ({ nextMatchdayId, series }: CachedSchedule) =>
+  nextMatchdayId ?? series.find(({ nextOpensAt }) => nextOpensAt === null)?.lastMatchdayId;
+
 function EmptySchedule({ group, schedule: { hasMatchdays, series } }: ScheduleProps) {
   if (!hasMatchdays && group.viewer.role === 'admin') return <SetupSteps group={group} />;
-  const opensAutomatically = series.some(({ nextOpensAt }) => nextOpensAt !== null);
-  return <NoNextMatchday group={group} opensAutomatically={opensAutomatically} />;
+  return <NoNextMatchday group={group} opensAutomatically={series.length > 0} />;
 }
 
 function LastResult({ group, schedule: { lastResult } }: ScheduleProps) {
@@ -37,7 +40,7 @@ function LastResult({ group, schedule: { lastResult } }: ScheduleProps) {
 
 function UpcomingMatchdays({ group, schedule }: ScheduleProps) {
   const { t } = useTranslation();
-  const matchdayIds = schedule.matchdayIds.filter((id) => id !== schedule.nextMatchdayId);
+  const matchdayIds = schedule.matchdayIds.filter((id) => id !== getHeroMatchdayId(schedule));
   if (matchdayIds.length === 0 && schedule.series.length === 0) return null;
   return (
     <Section title={t('overview.upcoming')}>
@@ -57,7 +60,7 @@ export function ScheduleSections({ group }: { group: Group }) {
   const query = useSchedule(group.id);
   const listedMatchdayId = useGroups().data?.find(({ id }) => id === group.id)?.nextMatchdayId;
   // The group list has cached the next matchday, so it shows while the schedule loads, and offline.
-  const nextMatchdayId = query.data ? query.data.nextMatchdayId : listedMatchdayId;
+  const nextMatchdayId = query.data ? getHeroMatchdayId(query.data) : listedMatchdayId;
 
   return (
     <>
