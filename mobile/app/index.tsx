@@ -2,9 +2,9 @@ import '../global.css';
 import '../src/i18n/intl';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { useSession } from '../src/api';
+import { syncSessionAcrossTabs, useSession } from '../src/api';
 import { services, type Services } from '../src/services';
-import { watchConnection } from '../src/sync';
+import { registerServiceWorker, watchConnection } from '../src/sync';
 import { loadFonts } from '../src/theme';
 import { Root } from './Root';
 
@@ -15,9 +15,11 @@ export type { BillingService, Purchase, PushMessage, PushService } from '../src/
 export function createApp(injectedServices: Services) {
   Object.assign(services, injectedServices);
   watchConnection();
+  syncSessionAcrossTabs();
   void SplashScreen.preventAutoHideAsync();
   // Both come from the device, so startup never waits for the server.
   const initialization = Promise.allSettled([loadFonts(), useSession.persist.rehydrate()]);
+  void initialization.then(registerServiceWorker);
 
   return function App() {
     const [isReady, setIsReady] = useState(false);

@@ -1,13 +1,19 @@
-import type { Session } from '@fullside/core/wire';
-import axios, { type AxiosRequestConfig } from 'axios';
+import { Refusal } from '@fullside/core';
+import type { ErrorReply, Session } from '@fullside/core/wire';
+import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { services } from '../services';
 import { updateClockOffset } from './clock';
 import { ApiError, createNetworkError } from './errors';
-import { setSession, useSession } from './session';
+import { setReachable } from './reachability';
+import { getSession, reloadSession, setSession, withRefreshLock } from './session';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
-    /** Set on the one repeat that follows a refresh. */
+    /** The request fails unless this user is signed in. Defaults to the user at the time of the call. */
+    userId?: string;
+    /** The access token that the request was sent with. */
+    sentToken?: string;
+    /** Set on the one retry that follows a refresh. */
     isRetry?: boolean;
   }
 }
@@ -15,53 +21,79 @@ declare module 'axios' {
 const refreshPath = '/auth/refresh';
 
 const http = axios.create({ timeout: 15_000, validateStatus: null });
-const getAuthorizationHeader = () => `Bearer ${useSession.getState().session?.token ?? ''}`.trim();
 let pendingRefresh: Promise<void> | undefined;
 
-async function renewTokens() {
-  const refreshToken = useSession.getState().session?.refreshToken ?? '';
-  const isCurrent = () => useSession.getState().session?.refreshToken === refreshToken;
-  try {
-    const session = await api.post<Session>(refreshPath, { refreshToken });
-    if (isCurrent()) await setSession(session);
-  } catch (error) {
-    // The one thing that ends a session without the user asking.
-    if (error instanceof ApiError && error.status === 401 && isCurrent()) setSession(null);
-    throw error;
-  }
+async function loadSessionWithToken(token: string) {
+  await reloadSession();
+  const session = getSession();
+  return session?.token === token ? session : null;
 }
 
-/** One refresh at a time: everyone who meets an expired token waits for the same one. */
-export const refreshSession = () =>
-  (pendingRefresh ??= renewTokens().finally(() => (pendingRefresh = undefined)));
+async function renewTokens(expiredToken: string) {
+  const session = await loadSessionWithToken(expiredToken);
+  if (!session) return;
+  const renewed = await api
+    .post<Session>(refreshPath, { refreshToken: session.refreshToken })
+    .catch((error: unknown) => {
+      // The only failure that ends a session.
+      if (error instanceof ApiError && error.status === 401) return null;
+      throw error;
+    });
+  if (await loadSessionWithToken(expiredToken)) await setSession(renewed);
+}
 
-http.interceptors.request.use((request) => {
-  request.baseURL = services.apiUrl;
-  request.headers.Authorization = getAuthorizationHeader();
-  return request;
+/** Replaces `expiredToken` if the session still holds it. Concurrent callers share one request. */
+export function refreshSession(expiredToken: string) {
+  pendingRefresh ??= withRefreshLock(() => renewTokens(expiredToken)).finally(() => {
+    pendingRefresh = undefined;
+  });
+  return pendingRefresh;
+}
+
+/** False for the page of a captive portal or a proxy, whatever its status. */
+function isApiResponse({ headers, status, data }: AxiosResponse<Partial<ErrorReply> | null>) {
+  const isErrorReply = typeof data?.code === 'string' && typeof data.message === 'string';
+  return 'server-time' in headers || (status >= 400 && isErrorReply);
+}
+
+function throwNetworkError(): never {
+  setReachable(false);
+  throw createNetworkError();
+}
+
+http.interceptors.request.use((config) => {
+  const session = getSession();
+  if (config.userId !== session?.user.id) throw new ApiError(401, new Refusal('signed_out'));
+  config.baseURL = services.apiUrl;
+  config.sentToken = session?.token;
+  if (session) config.headers.Authorization = `Bearer ${session.token}`;
+  return config;
 });
 
 http.interceptors.response.use(
   async (response) => {
     const { config, headers, status } = response;
-    // Only our server sends this. A Wi-Fi portal's or a proxy's page is no answer, whatever its status.
+    if (!isApiResponse(response as AxiosResponse<null>)) throwNetworkError();
+    setReachable(true);
     const serverTime: unknown = headers['server-time'];
-    if (typeof serverTime !== 'string') throw createNetworkError();
-    updateClockOffset(serverTime);
+    if (typeof serverTime === 'string') updateClockOffset(serverTime);
     if (status < 300) return response;
 
     const error = new ApiError(status, response.data as ApiError);
-    const tokenExpired =
+    const isTokenExpired =
       status === 401 && error.code !== 'wrong_code' && config.url !== refreshPath;
-    if (!tokenExpired || config.isRetry) throw error;
-    if (config.headers.Authorization === getAuthorizationHeader()) await refreshSession();
+    if (!isTokenExpired || !config.sentToken || config.isRetry) throw error;
+    await refreshSession(config.sentToken);
     return http.request({ ...config, isRetry: true });
   },
-  () => Promise.reject(createNetworkError()),
+  (error: unknown) => {
+    if (error instanceof ApiError) throw error;
+    throwNetworkError();
+  },
 );
 
 const request = <ResponseBody>(config: AxiosRequestConfig) =>
-  http.request<ResponseBody>(config).then(({ data }) => data);
+  http.request<ResponseBody>({ userId: getSession()?.user.id, ...config }).then(({ data }) => data);
 
 const createMethod =
   (method: string) =>

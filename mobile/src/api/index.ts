@@ -3,4 +3,5 @@ export { ApiError, getErrorCode, getErrorMessage } from './errors';
 export { api, refreshSession } from './http';
 export { queryKeys } from './query-keys';
 export { createQueryClient } from './query-client';
-export { setSession, setUser, useSession } from './session';
+export { reachability } from './reachability';
+export { getSession, setSession, setUser, syncSessionAcrossTabs, useSession } from './session';

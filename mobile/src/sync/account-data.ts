@@ -1,35 +1,63 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
-import { createContext, useContext } from 'react';
-import { createQueryClient } from '../api';
-import { createQueue } from './queue';
+import type { Matchday, SocketMessageType } from '@fullside/core/wire';
+import { createQueryClient, type ApiError } from '../api';
+import { getCachedMatchday } from './cache/matchday-query';
+import { createCachePersistence } from './cache/persistence';
+import { createRefetcher } from './cache/refetcher';
+import { startReachabilityMonitor, subscribeToResume } from './connectivity';
+import { combineUnsubscribers } from './emitter';
+import type { MatchdayAction } from './queue/actions';
+import { createQueue } from './queue/queue';
+import { startSender } from './queue/sender';
 
-/** What one account keeps on this device: its cache and its queue. */
-export function openAccountData(userId: string) {
-  return {
-    queryClient: createQueryClient(),
-    queue: createQueue(userId),
-    persistOptions: {
-      persister: createAsyncStoragePersister({
-        storage: AsyncStorage,
-        key: `fullside.cache.${userId}`,
-      }),
-      maxAge: Infinity,
-      buster: '1',
-      dehydrateOptions: {
-        // The default drops a query whose last refetch failed, which is every query when offline.
-        shouldDehydrateQuery: (query: Query) =>
-          query.state.data !== undefined && query.meta?.persist !== false,
-      },
+export type AccountListeners = {
+  onRefusal: (error: ApiError, action: MatchdayAction, matchday: Matchday | undefined) => void;
+  onStorageError: () => void;
+};
+
+/** The socket message that `action` causes. The socket may be down when the queue drains. */
+function getMessageType({ type }: MatchdayAction): SocketMessageType {
+  if (type === 'answer') return 'rsvp.changed';
+  if (type === 'putEvent') return 'event.added';
+  return type === 'deleteEvent' ? 'event.undone' : 'matchday.changed';
+}
+
+/** Restores an account's cache and queue from the device, and then starts sending the queue. */
+export async function openAccountData(userId: string, listeners: AccountListeners) {
+  const queryClient = createQueryClient();
+  const refetchOutdated = createRefetcher(queryClient);
+  const queue = createQueue(userId, listeners.onStorageError);
+  const cache = createCachePersistence(userId, queryClient, () =>
+    queue.getEntries().map(({ matchdayId }) => matchdayId),
+  );
+  await Promise.all([cache.restore(), queue.load()]);
+
+  const sender = startSender({
+    userId,
+    queue,
+    queryClient,
+    saveCache: cache.save,
+    onRefusal: (error, { action, matchdayId }) =>
+      listeners.onRefusal(error, action, getCachedMatchday(queryClient, matchdayId)),
+    onDrained({ action, matchdayId }) {
+      const groupId = getCachedMatchday(queryClient, matchdayId)?.groupId;
+      if (groupId) refetchOutdated({ type: getMessageType(action), groupId, matchdayId });
     },
-  };
+  });
+
+  const close = combineUnsubscribers([
+    sender.stop,
+    cache.startAutoSave(),
+    startReachabilityMonitor(),
+    subscribeToResume(() => void queue.load().then(sender.retryNow)),
+  ]);
+
+  /** Closes the account and deletes its cache and queue from the device. */
+  async function clear() {
+    close();
+    await Promise.all([cache.clearStorage(), queue.clearStorage()]);
+  }
+
+  return { queryClient, queue, refetchOutdated, retryNow: sender.retryNow, close, clear };
 }
 
-export const AccountDataContext = createContext<ReturnType<typeof openAccountData> | null>(null);
-
-export function useAccountData() {
-  const data = useContext(AccountDataContext);
-  if (!data) throw new Error('Nobody is signed in.');
-  return data;
-}
+export type AccountData = Awaited<ReturnType<typeof openAccountData>>;

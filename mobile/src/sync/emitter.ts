@@ -8,3 +8,6 @@ export function createEmitter<Payload = void>() {
     },
   };
 }
+
+export const combineUnsubscribers = (unsubscribers: (() => void)[]) => () =>
+  unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,71 +1,56 @@
-import { Refusal } from '@fullside/core';
-import type { Matchday } from '@fullside/core/wire';
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import { api, queryKeys, getServerTime, setSession } from '../api';
+import { setSession } from '../api';
 import { showErrorToast, type QueryResult } from '../components/ui';
 import { clearPhotoCache } from '../photos';
-import { useAccountData } from './account-data';
-import { applyAction, type MatchdayAction } from './actions';
-import type { QueuedAction } from './queue';
+import type { AccountData } from './account-data';
+import { getMatchdayQuery } from './cache/matchday-query';
+import type { MatchdayAction } from './queue/actions';
+import { enqueueAction } from './queue/enqueue';
+import { getOptimisticMatchday, type OptimisticMatchday } from './queue/optimistic';
 
-/** A matchday as it will be once `pending`, the actions still on this device, have been sent. */
-export type OptimisticMatchday = Matchday & { pending: MatchdayAction[] };
+export const AccountDataContext = createContext<AccountData | null>(null);
 
-export const useQueuedActions = () => useStore(useAccountData().queue, ({ entries }) => entries);
-
-function applyPendingActions(stored: Matchday, entries: QueuedAction[]): OptimisticMatchday {
-  const waiting = entries.filter((entry) => entry.matchdayId === stored.id && !entry.refusal);
-  const shown = waiting.reduce((matchday, { action, at }) => {
-    try {
-      return applyAction(matchday, action, new Date(at));
-    } catch (error) {
-      // The server has the last word on an action that no longer fits.
-      if (error instanceof Refusal) return matchday;
-      throw error;
-    }
-  }, stored);
-  return { ...shown, pending: waiting.map(({ action }) => action) };
+export function useAccountData() {
+  const account = useContext(AccountDataContext);
+  if (!account) throw new Error('useAccountData must be called inside SyncProvider.');
+  return account;
 }
 
-/** The one way to read a matchday: the server's, with this device's pending actions drawn over it. */
+export const useQueueState = () => useStore(useAccountData().queue.store);
+
+export const useQueuedActions = () => useQueueState().entries;
+
+/** The one way to read a matchday: the server's data with this device's pending actions applied. */
 export function useMatchday(matchdayId: string): QueryResult<OptimisticMatchday> {
-  const entries = useQueuedActions();
-  const { data, error, isPaused, refetch } = useQuery({
-    queryKey: queryKeys.matchday(matchdayId),
-    queryFn: () => api.get<Matchday>(`/matchdays/${matchdayId}`),
-  });
-  return { data: data && applyPendingActions(data, entries), error, isPaused, refetch };
+  const { queue } = useAccountData();
+  const { data: cached, error, isPaused, refetch } = useQuery(getMatchdayQuery(matchdayId));
+  const data = useStore(
+    queue.store,
+    ({ entries }) => cached && getOptimisticMatchday(cached, entries),
+  );
+  return { data, error, isPaused, refetch };
 }
 
 /** Queues an action, which shows at once. If a rule refuses it, that is toasted and it returns false. */
 export function useEnqueue(matchdayId: string) {
-  const { queue, queryClient } = useAccountData();
+  const account = useAccountData();
   return (action: MatchdayAction) => {
-    const stored = queryClient.getQueryData<Matchday>(queryKeys.matchday(matchdayId));
-    const { entries } = queue.getState();
-    const at = getServerTime();
     try {
-      if (stored) applyAction(applyPendingActions(stored, entries), action, at);
+      enqueueAction(account, matchdayId, action);
+      return true;
     } catch (error) {
       showErrorToast(error);
       return false;
     }
-    queue.setState({
-      entries: [...entries, { id: randomUUID(), matchdayId, action, at: at.toISOString() }],
-    });
-    return true;
   };
 }
 
-/** For a sign-out that the user chose: ends the session here and wipes all that the account kept. */
+/** For a sign-out that the user chose: ends the session and deletes the account's local data. */
 export function useClearAccount() {
-  const { queue, queryClient, persistOptions } = useAccountData();
+  const account = useAccountData();
   return async () => {
-    setSession(null);
-    queryClient.clear();
-    queue.persist.clearStorage();
-    await Promise.all([persistOptions.persister.removeClient(), clearPhotoCache()]);
+    await Promise.all([account.clear(), setSession(null), clearPhotoCache()]);
   };
 }

@@ -1,15 +1,12 @@
-export type { MatchdayAction } from './actions';
+export { createCacheSeeder } from './cache/seeder';
 export { GroupListener } from './components/GroupListener';
 export { NotSentScreen } from './components/NotSentScreen';
 export { SyncProvider } from './components/SyncProvider';
 export { SyncStrip } from './components/SyncStrip';
-export { useIsOnline, watchConnection } from './connection';
-export {
-  useEnqueue,
-  useClearAccount,
-  useMatchday,
-  useQueuedActions,
-  type OptimisticMatchday,
-} from './hooks';
-export { createCacheSeeder } from './cache-seeder';
-export { subscribeToSocketMessages } from './messages';
+export { useIsOnline } from './connectivity';
+export { watchConnection } from './device-events';
+export { useClearAccount, useEnqueue, useMatchday, useQueuedActions } from './hooks';
+export type { MatchdayAction } from './queue/actions';
+export type { OptimisticMatchday } from './queue/optimistic';
+export { subscribeToSocketMessages } from './realtime/subscription';
+export { registerServiceWorker } from './service-worker';

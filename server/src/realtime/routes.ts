@@ -6,33 +6,37 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { groupItself, identify, type Routes } from '../http';
 import { listenForChanges } from './listen';
-import { closeCodeFor, createRooms } from './rooms';
+import { getCloseCode, createRooms } from './rooms';
 
-const helloMs = 10_000;
+const authTimeoutMs = 10_000;
 const heartbeatMs = 30_000;
 
-const Hello = z.object({ token: z.string() });
+const AuthFrame = z.object({ token: z.string() });
 
 /** The token comes in the first frame, `{token}`, since a URL ends up in logs. */
-async function admit(context: Context, socket: WebSocket, groupId: string) {
-  const token = await once(socket, 'message', { signal: AbortSignal.timeout(helloMs) })
-    .then(([frame]) => Hello.parse(JSON.parse(String(frame))).token)
+async function authenticateSocket(context: Context, socket: WebSocket, groupId: string) {
+  const token = await once(socket, 'message', { signal: AbortSignal.timeout(authTimeoutMs) })
+    .then(([frame]) => AuthFrame.parse(JSON.parse(String(frame))).token)
     .catch(() => '');
   const { caller, member } = await identify(context, token, groupItself(groupId));
   if (!member) throw new Refusal('not_found');
   return caller.userId;
 }
 
-/** Keeps proxies from closing a quiet socket, and drops one whose phone has gone. */
-function keepAlive(socket: WebSocket) {
-  let answered = true;
-  socket.on('pong', () => (answered = true));
+/** Keeps proxies from closing an idle socket, and terminates one whose peer stopped responding. */
+function startHeartbeat(socket: WebSocket) {
+  let hasReceivedPong = true;
+  socket.on('pong', () => (hasReceivedPong = true));
   const timer = setInterval(() => {
-    if (answered) socket.ping();
+    if (hasReceivedPong) socket.ping();
     else socket.terminate();
-    answered = false;
+    hasReceivedPong = false;
   }, heartbeatMs);
   socket.once('close', () => clearInterval(timer));
+  // A client's WebSocket API hides protocol pings, so its own heartbeat uses text frames.
+  socket.on('message', (frame: Buffer) => {
+    if (frame.toString() === 'ping') socket.send('pong');
+  });
 }
 
 export const realtimeRoutes: Routes = async (app) => {
@@ -47,12 +51,12 @@ export const realtimeRoutes: Routes = async (app) => {
       schema: { hide: true, querystring: z.object({ groupId: id }) },
     },
     async (socket, { query }) => {
-      keepAlive(socket);
+      startHeartbeat(socket);
       try {
-        const userId = await admit(app.context, socket, query.groupId);
-        if (socket.readyState === socket.OPEN) rooms.enter(query.groupId, socket, userId);
+        const userId = await authenticateSocket(app.context, socket, query.groupId);
+        if (socket.readyState === socket.OPEN) rooms.addSocket(query.groupId, socket, userId);
       } catch (error) {
-        socket.close(closeCodeFor(error instanceof Refusal ? error.status : 500));
+        socket.close(getCloseCode(error instanceof Refusal ? error.status : 500));
       }
     },
   );

@@ -1,5 +1,60 @@
 export const sync = {
   offline: 'Offline',
   offlineWaiting: 'Offline, {{count}} waiting to send',
+  waiting: '{{count}} waiting to send',
   notSent: '{{count}} not sent',
+  review: 'Review',
+  spotsFullForOther: 'The game filled up first. {{name}} is number {{position}} on the waitlist.',
+  storageErrorTitle: "Fullside couldn't save on this device",
+  storageErrorBody: 'Its storage may be full. Keep the app open until everything has been sent.',
+
+  notSentTitle: 'Not sent',
+  emptyTitle: 'Nothing is waiting',
+  emptyBody:
+    "Whatever you do without signal is kept on this device and sent once you're connected.",
+  unknownMatchday: 'A matchday',
+  waitingBody: "Sending starts by itself as soon as there's a connection.",
+  stuckBody_one: "This hasn't gone through after several tries. Fullside keeps trying.",
+  stuckBody_other:
+    "The first one hasn't gone through after several tries. Fullside keeps trying, and sends the rest after it.",
+  recovery: {
+    retry: { label: 'Retry', body: '{{reason}}' },
+    addAsCorrection: {
+      label: 'Add as correction',
+      body: "{{reason}} Add what you recorded, or discard it if it's there already.",
+    },
+    keepTeams: {
+      label: 'Keep these teams',
+      body: "The confirmed list changed after you built the teams. Keep them if they're the ones that played, or discard them and build again.",
+    },
+  },
+  discard: 'Discard',
+  discardFirst: 'Discard the first',
+  discardOne: 'Discard: {{description}}',
+  discardTitle_one: 'Discard this change?',
+  discardTitle_other: 'Discard these {{count}} changes?',
+  discardBody: "This can't be undone.",
+  unreadableTitle_one: "{{count}} change can't be read",
+  unreadableTitle_other: "{{count}} changes can't be read",
+  unreadableBody:
+    'Another version of Fullside saved this. It stays on this device, so update the app to send it.',
+
+  actions: {
+    in: '{{name}} is in',
+    out: '{{name}} is out',
+    lock: 'Teams locked',
+    start: 'Matchday started',
+    addFixture: 'Game added',
+    startFixture: 'Kickoff',
+    finishFixture: 'Game finished',
+    goal: 'Goal by {{name}}',
+    assistedGoal: 'Goal by {{name}}, assist by {{assist}}',
+    own_goal: 'Own goal by {{name}}',
+    tackle: 'Tackle by {{name}}',
+    undo: 'Undo: {{event}}',
+    undoUnknown: 'Event undone',
+    finish: 'Matchday finished',
+    inGame: '{{action}}: {{home}} v {{away}}',
+    unknownPlayer: 'a player',
+  },
 } as const;

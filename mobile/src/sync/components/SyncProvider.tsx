@@ -1,15 +1,22 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccountDataContext, openAccountData } from '../account-data';
-import { startSender } from '../sender';
+import { openAccountData, type AccountData } from '../account-data';
+import { AccountDataContext } from '../hooks';
+import { toastListeners } from '../toasts';
 
-/** Holds the signed-in account's cache and queue. Key it by the user. */
+/** Renders `children` once the account's cache and queue are restored. Key it by `userId`. */
 export function SyncProvider({ userId, children }: { userId: string; children: ReactNode }) {
-  const [data] = useState(() => openAccountData(userId));
-  useEffect(() => startSender(data.queue, data.queryClient), [data]);
+  const [account, setAccount] = useState<AccountData>();
+  useEffect(() => {
+    const opening = openAccountData(userId, toastListeners);
+    void opening.then(setAccount);
+    return () => void opening.then(({ close }) => close());
+  }, [userId]);
+
+  if (!account) return null;
   return (
-    <PersistQueryClientProvider client={data.queryClient} persistOptions={data.persistOptions}>
-      <AccountDataContext value={data}>{children}</AccountDataContext>
-    </PersistQueryClientProvider>
+    <QueryClientProvider client={account.queryClient}>
+      <AccountDataContext value={account}>{children}</AccountDataContext>
+    </QueryClientProvider>
   );
 }

@@ -1,10 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { services } from '../services';
 
-/** Tells React Query when the device is connected and when the app is in front. */
+/** Feeds the device's connection and foreground state to React Query's managers. */
 export function watchConnection() {
   // NetInfo would otherwise probe Google.
   NetInfo.configure({
@@ -21,8 +20,3 @@ export function watchConnection() {
     return () => subscription.remove();
   });
 }
-
-const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
-
-export const useIsOnline = () =>
-  useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());

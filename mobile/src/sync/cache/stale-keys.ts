@@ -1,5 +1,5 @@
 import type { SocketMessage } from '@fullside/core/wire';
-import { queryKeys } from '../api';
+import { queryKeys } from '../../api';
 
 /** The queries that a socket message outdates. */
 export function getStaleKeys({ type, groupId, matchdayId = '' }: SocketMessage) {
@@ -30,7 +30,9 @@ export function getStaleKeys({ type, groupId, matchdayId = '' }: SocketMessage) 
       return [queryKeys.finances(groupId), queryKeys.group(groupId)];
     case 'notice.created':
       return [queryKeys.inbox];
+    // A newer server may send a type that this release doesn't know.
     case 'resync':
+    default:
       return [
         queryKeys.groups,
         queryKeys.groupRoot(groupId),

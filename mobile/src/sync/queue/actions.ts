@@ -34,3 +34,10 @@ export function applyAction(matchday: Matchday, action: MatchdayAction, at: Date
   const answeredBy = action.body.membershipId === viewerId ? null : viewerId;
   return applyAnswer(matchday, { ...action.body, answeredBy }, at);
 }
+
+/** True if `action` changes a fixture or a matchday that `matchday` shows as finished. */
+export function isCorrection(matchday: Matchday, action: MatchdayAction) {
+  if (matchday.state === 'finished') return true;
+  const fixtureId = 'fixtureId' in action ? action.fixtureId : undefined;
+  return matchday.fixtures.some(({ id, state }) => id === fixtureId && state === 'done');
+}
