@@ -9,30 +9,45 @@ const serverUrl =
   process.env.DATABASE_URL ??
   `postgres://${encodeURIComponent(userInfo().username)}@${localHost}/postgres`;
 
-const duplicateDatabase = '42P04';
-
-async function runOnServer(statement: string) {
+async function executeStatement(statement: string, values?: string[]) {
   const client = new pg.Client(serverUrl);
   try {
     await client.connect();
-    await client.query(statement);
+    return await client.query(statement, values);
   } catch (cause) {
-    if (cause instanceof pg.DatabaseError && cause.code === duplicateDatabase) return;
     throw new Error(
-      `PostgreSQL said: ${String(cause)}\nStart PostgreSQL, or set DATABASE_URL to a user who may create databases, like postgres://user:password@localhost/postgres`,
+      `PostgreSQL failed: ${String(cause)}\nStart PostgreSQL, or set DATABASE_URL to a role with CREATEDB, like postgres://user:password@localhost/postgres`,
     );
   } finally {
     await client.end();
   }
 }
 
-/** Creates the database unless it exists, on the server of `DATABASE_URL` or the local one. */
-export async function ensureDatabase(name: string) {
-  await runOnServer(`create database ${pg.escapeIdentifier(name)}`);
+/** The URL of database `name` on the server of `DATABASE_URL`, or on the local server. */
+export function getDatabaseUrl(name: string) {
   const url = new URL(serverUrl);
   url.pathname = name;
   return url.href;
 }
 
-export const dropDatabase = (name: string) =>
-  runOnServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+export async function hasDatabase(name: string) {
+  const { rowCount } = await executeStatement('select from pg_database where datname = $1', [name]);
+  return rowCount === 1;
+}
+
+/** Creates database `name` unless it exists, and returns its URL. */
+export async function ensureDatabase(name: string) {
+  if (!(await hasDatabase(name)))
+    await executeStatement(`create database ${pg.escapeIdentifier(name)}`);
+  return getDatabaseUrl(name);
+}
+
+export async function renameDatabase(name: string, newName: string) {
+  await executeStatement(
+    `alter database ${pg.escapeIdentifier(name)} rename to ${pg.escapeIdentifier(newName)}`,
+  );
+}
+
+export async function dropDatabase(name: string) {
+  await executeStatement(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+}

@@ -3,3 +3,8 @@ export { dropDatabase, ensureDatabase } from './database';
 export { startLocalServer } from './local-server';
 export { createMovableClock } from './stand-ins/clock';
 export { startInbox } from './stand-ins/inbox';
+export { renderCoverPhoto } from './seed/cover-photo';
+export { scheduleMatchday, sendRsvps } from './seed/matchdays';
+export { createSeedGroup, purchasePro, type SeedGroup } from './seed/players';
+export { seedSampleGroup } from './seed/sample-group';
+export { getKickoff, playSeason } from './seed/season';

@@ -1,3 +1,4 @@
 export * from './balance';
 export * from './build';
+export * from './random';
 export * from './rating';
