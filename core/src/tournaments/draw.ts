@@ -19,10 +19,15 @@ function drawLeague(squadIds: readonly string[]) {
   return pairings;
 }
 
-/** Pads to a power of two. The first entries get the byes, and the rest meet their neighbours. */
+const countKnockoutRounds = (squadCount: number) => Math.ceil(Math.log2(squadCount));
+
+/** The number of byes that pad a knockout to a power of two. */
+export const countByes = (squadCount: number) => 2 ** countKnockoutRounds(squadCount) - squadCount;
+
+/** The first entries get the byes, and the rest meet their neighbours. */
 function drawKnockout(squadIds: readonly string[]) {
-  const roundCount = Math.ceil(Math.log2(squadIds.length));
-  const byeCount = 2 ** roundCount - squadIds.length;
+  const roundCount = countKnockoutRounds(squadIds.length);
+  const byeCount = countByes(squadIds.length);
   // Round 1 empties the queue, so later rounds name no squads.
   const queue = [...squadIds];
   const pairings: DrawnPairing[] = [];

@@ -1,9 +1,32 @@
-import { Screen, Skeleton } from '../../components/ui';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryState, Screen } from '../../components/ui';
+import { useGroup, useMembers } from '../../groups';
+import { useLinkableMatchdays } from '../hooks';
+import { NewTournamentForm } from './NewTournamentForm';
 
-export function NewTournamentScreen(_props: { groupId: string }) {
+export function NewTournamentScreen({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const group = useGroup(groupId);
+  const members = useMembers(groupId);
+  const matchdays = useLinkableMatchdays(groupId);
+
+  if (group.data?.viewer.role === 'admin' && members.data && matchdays.data) {
+    return (
+      <NewTournamentForm group={group.data} members={members.data} matchdays={matchdays.data} />
+    );
+  }
+  const pendingQuery = [members, matchdays].find(({ data }) => !data) ?? group;
   return (
-    <Screen title="">
-      <Skeleton />
+    <Screen title={t('tournaments.new')}>
+      <QueryState<unknown> query={pendingQuery}>
+        {() => (
+          <EmptyState
+            icon="lock-closed-outline"
+            title={t('common.notFoundTitle')}
+            body={t('tournaments.adminOnly')}
+          />
+        )}
+      </QueryState>
     </Screen>
   );
 }
