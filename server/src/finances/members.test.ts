@@ -1,38 +1,47 @@
 import { createDuesGroup, initialTime, startTestServer } from '@fullside/test';
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { inChange } from '../db';
-import { mergeDues } from './members';
 
 const server = await startTestServer();
 afterAll(() => server.close());
 beforeEach(() => server.clock.set(initialTime));
 
-const runMerge = (source, target) =>
-  inChange(server, null, (change) => mergeDues(change, source.membershipId, target.membershipId));
+/** Adds a second regular row for Bruno, with a cash payment of 15 for January. */
+async function createGroupWithDuplicate() {
+  const group = await createDuesGroup(server);
+  const { admin, path, regular } = group;
+  const [{ id: duplicateId }] = await admin.post(`${path}/members`, { names: ['Bruninho'] });
+  await admin.patch(`${path}/members/${duplicateId}`, { isRegular: true });
+  const payment = { membershipId: duplicateId, month: '2027-01', amount: '15', method: 'Cash' };
+  await admin.post(`${path}/cash-payments`, payment);
 
-test('merging moves a payment and its frozen dues to the target', async () => {
-  const { createConfirmedPayment, getDues, regular, nonRegular } = await createDuesGroup(server);
-  await createConfirmedPayment({ amount: '15' });
-  await runMerge(regular, nonRegular);
+  const mergeDuplicate = () =>
+    admin.post(`${path}/members/${regular.membershipId}/merge`, { duplicateId });
+  return { ...group, mergeDuplicate };
+}
 
-  expect(await getDues(nonRegular)).toMatchObject({ amountPaid: '15.00', amountDue: '20.00' });
-});
-
-test('a past month that both owe is owed once after merging', async () => {
-  const { admin, path, getDues, regular, nonRegular } = await createDuesGroup(server);
-  await admin.patch(`${path}/members/${nonRegular.membershipId}`, { isRegular: true });
+test('a merged payment keeps the price that it was made against', async () => {
+  const { admin, path, getDues, regular, mergeDuplicate } = await createGroupWithDuplicate();
+  await admin.patch(path, { monthlyDues: '25' });
   server.clock.set('2027-02-10T12:00Z');
-  await runMerge(regular, nonRegular);
+  await mergeDuplicate();
 
-  expect(await getDues(nonRegular, '2027-01')).toMatchObject({ amountDue: '20.00' });
-  expect(await getDues(regular, '2027-01')).toMatchObject({ amountDue: '0.00' });
+  expect(await getDues(regular, '2027-01')).toMatchObject({
+    amountPaid: '15.00',
+    amountDue: '20.00',
+  });
 });
 
-test('merging is refused if both have a payment for one month', async () => {
-  const { admin, path, submitPayment, regular, nonRegular } = await createDuesGroup(server);
-  const { month, amount, method } = await submitPayment();
-  const { membershipId } = nonRegular;
-  await admin.post(`${path}/cash-payments`, { membershipId, month, amount, method });
+test('a past month that both rows owe is owed once after merging', async () => {
+  const { getDues, regular, mergeDuplicate } = await createGroupWithDuplicate();
+  server.clock.set('2027-03-10T12:00Z');
+  await mergeDuplicate();
 
-  await expect(runMerge(regular, nonRegular)).rejects.toThrow('a payment for January 2027');
+  expect(await getDues(regular, '2027-02')).toMatchObject({ amountDue: '20.00' });
+});
+
+test('merging is refused if both rows have a payment for one month', async () => {
+  const { submitPayment, mergeDuplicate } = await createGroupWithDuplicate();
+  await submitPayment();
+
+  await expect(mergeDuplicate()).rejects.toThrow('Both have a payment for January 2027');
 });
