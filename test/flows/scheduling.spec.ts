@@ -60,10 +60,10 @@ test('Check 10: the 5th matchday of a month needs an upgrade until the 1st', asy
   await getButton(page, 'Schedule').click();
   await getButton(page, saveLabel).click();
 
-  await expect(getDialog(page)).toContainText('Pro');
+  await expect(getDialog(page)).toContainText('Upgrade to Pro');
   expect(await getUpcoming(group)).toHaveLength(4);
 
-  await getButton(getDialog(page), 'Close').click();
+  await getButton(getDialog(page), 'Not now').click();
   server.clock.set('2027-02-01T00:00Z');
   await page.getByLabel('Date').fill('2027-02-02');
   await getButton(page, saveLabel).click();

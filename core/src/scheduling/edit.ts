@@ -2,7 +2,7 @@ import { Refusal } from '../refusals/refusal';
 import { settleSpots, spotMovesBetween } from '../spots';
 import { toWallTime } from '../time';
 import type { MatchdayDetails, MatchdaySheet, Rsvp } from '../wire';
-import { validateKickoff } from './kickoff';
+import { isMatchdayOverdue, validateKickoff } from './kickoff';
 
 type HasState = Pick<MatchdaySheet, 'state'>;
 
@@ -13,7 +13,11 @@ export const canEditMatchday = ({ state }: HasState) =>
 export const canResizeMatchday = ({ state }: HasState) => state === 'draft' || state === 'open';
 
 /** Members cannot see a draft, and those in a live matchday are already at the venue. */
-export const announcesEdits = ({ state }: HasState) => state === 'open' || state === 'locked';
+export const shouldAnnounceEdit = ({ state }: HasState) => state === 'open' || state === 'locked';
+
+/** Cancelling a draft or an overdue matchday changes nobody's plans. */
+export const shouldAnnounceCancellation = (sheet: MatchdaySheet, now: Date) =>
+  canEditMatchday(sheet) && sheet.state !== 'draft' && !isMatchdayOverdue(sheet, now);
 
 function clearCheckIns(sheet: MatchdaySheet): MatchdaySheet {
   const clear = (rsvps: Rsvp[]) => rsvps.map((rsvp) => ({ ...rsvp, checkedInAt: null }));

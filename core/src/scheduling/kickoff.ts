@@ -9,6 +9,17 @@ import {
   type Instant,
   type WallTime,
 } from '../time';
+import type { MatchdaySheet } from '../wire';
+
+/** Hours after kickoff at which an unfinished matchday becomes overdue. */
+export const overdueHours = { live: 12, notStarted: 3 };
+
+export function isMatchdayOverdue(
+  { state, startsAt }: Pick<MatchdaySheet, 'state' | 'startsAt'>,
+  now: Date,
+) {
+  return addHours(startsAt, overdueHours[state === 'live' ? 'live' : 'notStarted']) <= now;
+}
 
 /** Converts a kickoff that an admin entered. Refuses a time inside a daylight saving gap. */
 export function parseKickoff(wallTime: WallTime, timeZone: string) {

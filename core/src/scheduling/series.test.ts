@@ -62,6 +62,7 @@ test.each([
   ['as scheduled', '2027-03-23T20:00Z', 'Wed 24 Mar, 09:00'],
   ['a day early', '2027-03-22T20:00Z', 'Tue 23 Mar, 09:00'],
   ['two days late', '2027-03-25T20:00Z', 'Fri 26 Mar, 09:00'],
+  ['six days late', '2027-03-29T19:00Z', 'Wed 24 Mar, 09:00'],
   ['three weeks late', '2027-04-13T19:00Z', 'Wed 24 Mar, 09:00'],
 ])('after a matchday played %s (%s), the next opens %s', (_, lastStartsAt, expected) => {
   expect(formatKickoff(getNextOpeningTime(series, lastStartsAt), timeZone)).toBe(expected);

@@ -8,6 +8,8 @@ export type Occurrence = { date: string; startsAt: Date };
 
 const daysPerWeek = 7;
 const openingTime = '09:00';
+// With this limit, a matchday opens on the day before its date at the latest.
+const maxOpeningDelayDays = 5;
 
 /** A series stops after this many consecutive matchdays without an RSVP. */
 export const maxUnansweredMatchdays = 2;
@@ -25,10 +27,10 @@ export function getNextOccurrence(series: WeeklySeries, after: Instant): Occurre
 
 /**
  * When the next matchday opens: 09:00 on the morning after the last one. A matchday that was
- * postponed by a week or more does not delay the occurrences in between.
+ * postponed by more than `maxOpeningDelayDays` does not delay the next one.
  */
 export function getNextOpeningTime({ lastDate, timeZone }: WeeklySeries, lastStartsAt: Instant) {
   const actualDate = toWallTime(lastStartsAt, timeZone).date;
-  const date = actualDate < addCalendarDays(lastDate, daysPerWeek) ? actualDate : lastDate;
+  const date = actualDate <= addCalendarDays(lastDate, maxOpeningDelayDays) ? actualDate : lastDate;
   return resolveWallTime({ date: addCalendarDays(date, 1), time: openingTime }, timeZone);
 }

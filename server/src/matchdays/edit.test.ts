@@ -122,6 +122,15 @@ describe('cancelling', () => {
     );
   });
 
+  test("is not announced for last week's unfinished matchday", async () => {
+    const { admin, members, createMatchday } = await createTestGroup(server, { memberCount: 1 });
+    const { id } = await createMatchday({ startsAt: '2027-01-05T20:00:00Z' }, members);
+
+    await admin.post(`/matchdays/${id}/cancel`);
+
+    expect(await getChangeNotices(members[0])).toEqual([]);
+  });
+
   test('is idempotent', async () => {
     const { admin, members, path } = await setUp();
 

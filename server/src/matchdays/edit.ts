@@ -1,4 +1,4 @@
-import { applyCancellation, applyMatchdayEdit } from '@fullside/core';
+import { shouldAnnounceCancellation, applyCancellation, applyMatchdayEdit } from '@fullside/core';
 import type { CancelBody, MatchdayPatch } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { changeSheet, lockGroup } from '../sheet';
@@ -32,8 +32,7 @@ export async function cancelMatchday(
   await lockGroup(change, groupId);
   const sheet = await changeSheet(change, matchdayId, async (before) => {
     const after = applyCancellation(before, reason);
-    const wasScheduled = before.state !== 'draft' && before.state !== 'cancelled';
-    if (wasScheduled) await announceCancellation(change, after);
+    if (shouldAnnounceCancellation(before, change.now)) await announceCancellation(change, after);
     return after;
   });
   return stopsSeries ? stopSeries(change, sheet) : sheet;

@@ -1,4 +1,4 @@
-import { getNextOccurrence, getNextOpeningTime } from '@fullside/core';
+import { getNextOccurrence, getNextOpeningTime, overdueHours } from '@fullside/core';
 import type { Schedule, SeriesSummary } from '@fullside/core/wire';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
@@ -9,9 +9,6 @@ import { readSheets, seenBy } from '../sheet';
 import { selectActiveSeries, type ActiveSeries } from './series';
 
 const pageSizes = { upcoming: 10, overdue: 2 };
-
-/** Hours after kickoff at which an unfinished matchday stops being current and becomes overdue. */
-const overdueHours = { live: 12, notStarted: 3 };
 
 const isUnfinished = sql<boolean>`state in ('open', 'locked', 'live')`;
 

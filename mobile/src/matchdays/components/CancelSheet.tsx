@@ -1,20 +1,23 @@
-import { formatKickoff, type MatchdayState } from '@fullside/core';
+import { shouldAnnounceCancellation, formatKickoff } from '@fullside/core';
+import type { Matchday } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../api';
 import { Row, Rows, Sheet } from '../../components/ui';
 import { useMatchday } from '../../sync';
 import { CancelReasonSheet } from './CancelReasonSheet';
 
-function getHintKey(state: MatchdayState) {
-  if (state === 'draft') return 'skipDraftHint';
-  return state === 'live' ? 'liveHint' : 'proceedHint';
+function getHintKey(matchday: Matchday, now: Date) {
+  if (matchday.state === 'live') return 'liveHint';
+  return shouldAnnounceCancellation(matchday, now) ? 'announcedHint' : 'unannouncedHint';
 }
 
 /** Offers to move the matchday, and only then asks for the reason to cancel it. */
 export function CancelSheet({ matchdayId, onClose }: { matchdayId: string; onClose: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const now = useNow();
   const matchday = useMatchday(matchdayId).data;
   const [step, setStep] = useState<'choice' | 'reason'>('choice');
   if (!matchday) return null;
@@ -42,7 +45,7 @@ export function CancelSheet({ matchdayId, onClose }: { matchdayId: string; onClo
           danger
           icon="close-circle-outline"
           title={t('matchdays.cancel.proceed')}
-          subtitle={t(`matchdays.cancel.${getHintKey(matchday.state)}`)}
+          subtitle={t(`matchdays.cancel.${getHintKey(matchday, now)}`)}
           onPress={() => setStep('reason')}
         />
       </Rows>

@@ -1,5 +1,5 @@
 import {
-  announcesEdits,
+  shouldAnnounceEdit,
   canResizeMatchday,
   formatKickoff,
   type MatchdayState,
@@ -44,7 +44,7 @@ function EditFooter({ form, state }: { form: MatchdayForm; state: MatchdayState 
           label={t('matchdays.edit.appliesToSeries')}
         />
       )}
-      {announcesEdits({ state }) && (
+      {shouldAnnounceEdit({ state }) && (
         <Text variant="caption" color="muted" className="text-center">
           {t('matchdays.edit.announcement')}
         </Text>
