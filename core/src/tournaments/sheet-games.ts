@@ -29,18 +29,20 @@ export function getSheetPairingGames(sheet: TournamentSheet): PairingGame[] {
   });
 }
 
-/** The whole tournament's pairings that have two squads and have not kicked off. */
+/** The whole tournament's pairings that have not kicked off: `ready` or `waiting`. */
 export function getUnplayedPairings(sheet: TournamentSheet) {
   const { tournament } = sheet;
   if (!tournament || tournament.state === 'finished') return [];
   const games = [...tournament.gamesElsewhere, ...getSheetPairingGames(sheet)];
-  return resolvePairings(tournament, games).filter(({ status }) => status === 'ready');
+  return resolvePairings(tournament, games).filter(
+    ({ status }) => status === 'ready' || status === 'waiting',
+  );
 }
 
 /** The unplayed pairings between this matchday's teams, with or without a pending fixture. */
 export function getReadyPairings(sheet: TournamentSheet) {
   const findTeamId = (squadId: string | null) =>
-    sheet.teams.find((team) => team.squadId === squadId)?.id;
+    squadId && sheet.teams.find((team) => team.squadId === squadId)?.id;
 
   return getUnplayedPairings(sheet).flatMap(({ id, round, homeSquadId, awaySquadId }) => {
     const homeTeamId = findTeamId(homeSquadId);

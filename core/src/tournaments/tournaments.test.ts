@@ -116,6 +116,14 @@ describe('knockout', () => {
   const draw = createDraw('knockout', 3);
   const [semiFinal] = getReady(draw, []);
 
+  test('the suggested squads include one that waits after a bye', () => {
+    const tournament = { ...draw, state: 'setup', gamesElsewhere: [] };
+
+    const squadIds = suggestSquadIds({ state: 'open', teams: [], fixtures: [], tournament });
+
+    expect(squadIds).toEqual(['B', 'C', 'A']);
+  });
+
   test('the leader of a live game does not advance', () => {
     expect(getReady(draw, [createGame(semiFinal, 1, 0, { state: 'live' })])).toEqual([]);
   });

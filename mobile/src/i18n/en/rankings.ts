@@ -1,5 +1,4 @@
 export const rankings = {
-  title: 'Rankings',
   player: 'Player',
   stats: {
     points: 'Points',
@@ -62,7 +61,7 @@ export const rankings = {
   chartUnavailable: "The chart didn't load. The same numbers are in the list below.",
   history: 'Matchdays',
   historyEmpty: 'No games yet. Each matchday played shows up here.',
-  playingNow: 'Playing now',
+  liveMatchday: '{{date}} · Live',
   unrankedTitle: 'No profile for this player',
   unrankedBody: "Guests appear in their matchday's result, but not in the rankings.",
 } as const;

@@ -14,13 +14,10 @@ function HistoryRow({ matchday, timeZone }: { matchday: PlayerMatchday; timeZone
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLive = matchday.state === 'live';
+  const date = formatInZone(matchday.startsAt, timeZone, 'EEE d MMM yyyy');
   return (
     <Row
-      title={
-        isLive
-          ? t('rankings.playingNow')
-          : formatInZone(matchday.startsAt, timeZone, 'EEE d MMM yyyy')
-      }
+      title={isLive ? t('rankings.liveMatchday', { date }) : date}
       subtitle={formatStats(
         matchday,
         summaryKeys.filter((key) => matchday[key] > 0),
