@@ -24,9 +24,9 @@ async function addWorkerTag() {
 async function generateWorker() {
   const { warnings } = await generateSW({
     globDirectory: outputDirectory,
-    globPatterns: ['**/*'],
-    // The chart's renderer is larger than the rest of the app, so it loads only on demand.
-    globIgnores: ['**/*.wasm', '**/{BarChart,load-skia}-*.js', 'metadata.json'],
+    globPatterns: ['**/*.{css,html,ico,js,json,png,svg,ttf}'],
+    // The chart's code and wasm are larger than the rest of the app, so they load on demand.
+    globIgnores: ['**/{BarChart,load-skia}-*.js', 'metadata.json'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Files with a content hash in their name are taken from the browser's HTTP cache.
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,

@@ -1,4 +1,5 @@
 // Runs the app's API client, cache, queue and socket code in Node, against the real server.
+// native-modules comes first, because it mocks what the app's modules import.
 import { storageRows } from './native-modules';
 import { randomUUID } from 'node:crypto';
 import { signUp } from '@fullside/dev/server';

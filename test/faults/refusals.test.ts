@@ -105,6 +105,18 @@ test('teams that became stale while the admin was offline can be kept', async ({
   expect((await group.admin.get(`/matchdays/${id}`)).state).toBe('live');
 });
 
+test('a new Lock supersedes a refused one', async ({ group, device }) => {
+  const { id } = await group.createMatchday({}, group.players);
+  const { teams } = await group.admin.post(`/matchdays/${id}/teams`);
+  const app = await device.signIn(group.admin);
+  app.enqueue(id, { type: 'lock', body: { teams, confirmedIds: [] } });
+  await expect.poll(app.getRefusalCodes).toEqual(['teams_stale']);
+
+  app.enqueue(id, { type: 'lock', body: { teams } });
+
+  await expect.poll(app.queue.getEntries).toEqual([]);
+});
+
 test('an undo is described by the unsent event that it removes', async ({ group }) => {
   const matchday = await createLiveMatchday(group);
   const [scorer, assister] = group.players;

@@ -34,13 +34,15 @@ for (const elapsedDays of [0, 30]) {
 
     const page = await reopenApp(firstPage);
     await expect(getVisibleText(page, 'Tuesday Football')).toBeVisible();
+    await getVisibleText(page, 'Campo da Luz').click();
+    await expect(getStatus(page)).toContainText('Are you playing?');
     await getButton(page, 'In').click();
     await expect(getSyncStrip(page)).toContainText('Offline, 1 waiting to send');
-    await expect(getVisibleText(page, 'Will send')).toBeVisible();
-    await auditScreen(page, 'offline-group-list');
+    await expect(getStatus(page)).toContainText('Will send');
+    await auditScreen(page, 'offline-matchday');
     await goOnline(page);
 
-    await expect(getVisibleText(page, "You're in")).toBeVisible();
+    await expect(getStatus(page)).toContainText("You're in");
     await expect(getSyncStrip(page)).toBeHidden();
     const { confirmed } = await member.get(`/matchdays/${id}`);
     expect(getMembershipIds(confirmed)).toEqual([member.membershipId]);

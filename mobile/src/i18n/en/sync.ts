@@ -40,8 +40,8 @@ export const sync = {
     'Another version of Fullside saved this. It stays on this device, so update the app to send it.',
 
   actions: {
-    in: '{{name}} is in',
-    out: '{{name}} is out',
+    in: '{{name}}: In',
+    out: '{{name}}: Out',
     lock: 'Teams locked',
     start: 'Matchday started',
     addFixture: 'Game added',

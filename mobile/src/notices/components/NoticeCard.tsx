@@ -4,21 +4,9 @@ import { useLinkTo } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, IconTile, Text, Touchable, type IconName, type Tint } from '../../components/ui';
+import { Badge, IconTile, Text, Touchable } from '../../components/ui';
 import { getDeviceTimeZone } from '../../lib';
-
-type NoticeIcon = { name: IconName; tint?: Tint };
-
-const promotedIcon: NoticeIcon = { name: 'arrow-up-circle-outline', tint: 'good' };
-const demotedIcon: NoticeIcon = { name: 'hourglass-outline', tint: 'bad' };
-const defaultIcon: NoticeIcon = { name: 'notifications-outline' };
-
-const iconsByKind: Record<string, NoticeIcon> = {
-  promoted: promotedIcon,
-  promoted_to_pass_on: promotedIcon,
-  demoted: demotedIcon,
-  demoted_to_pass_on: demotedIcon,
-};
+import { getNoticeIcon } from '../icons';
 
 /** In the device's time zone, because the inbox lists the notices of every group. */
 function formatCreatedAt(t: TFunction, createdAt: string, now: Date) {
@@ -42,7 +30,7 @@ export function NoticeCard({ notice, isNew, now }: NoticeCardProps) {
       className="gap-3 rounded-card border border-edge bg-card p-4"
     >
       <View className="flex-row items-center gap-3">
-        <IconTile {...(iconsByKind[notice.kind] ?? defaultIcon)} />
+        <IconTile {...getNoticeIcon(notice.kind)} />
         <View className="flex-1">
           <Text variant="caption" weight="semibold" numberOfLines={1}>
             {notice.groupName}

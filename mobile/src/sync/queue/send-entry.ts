@@ -1,6 +1,6 @@
 import type { Matchday } from '@fullside/core/wire';
 import type { QueryClient } from '@tanstack/react-query';
-import { api, ApiError } from '../../api';
+import { api, ApiError, getSession } from '../../api';
 import { getMatchdayQuery } from '../cache/matchday-query';
 import { getActionRoute } from './actions';
 import type { QueuedAction } from './entry';
@@ -44,6 +44,8 @@ export async function sendEntry(
   const isError = response instanceof ApiError;
   if (isError && response.code !== 'spots_full') return { status: 'refused', error: response };
 
+  // The fetch below would otherwise use the next account's token.
+  if (getSession()?.user.id !== userId) throw new Error('userId is no longer signed in.');
   // A fetch that is still in flight may have read the matchday before this commit.
   await queryClient.cancelQueries({ queryKey, exact: true });
   const mayBeReplay = entry.attemptCount > 0;
