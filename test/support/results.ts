@@ -2,7 +2,8 @@ import type { Matchday } from '@fullside/core/wire';
 import { createPhotoForm, type Client } from '@fullside/dev/server';
 import sharp from 'sharp';
 import { addFixture, finishMatchday, playFixture, startMatchday, type TestEvent } from './play';
-import type { TestGroup, TestMember } from './test-group';
+import { createTestGroup, type TestGroup, type TestMember } from './test-group';
+import type { TestServer } from './test-server';
 
 type FinishedMatchdayOptions = {
   teams: TestMember[][];
@@ -58,3 +59,41 @@ export async function readPixel(image: Buffer, xFraction: number, yFraction: num
 
 export const uploadCover = (admin: Client, matchdayId: string, photo: Buffer) =>
   admin.put<Matchday>(`/matchdays/${matchdayId}/cover`, createPhotoForm(photo));
+
+/**
+ * Creates a group whose one matchday Orange (Ana, Bruno) won 3–2 against Blue (Carla, Diogo), from
+ * 0–2 down and with a hat-trick by Bruno. Elena is a member who did not attend.
+ */
+export async function createComebackResult(server: TestServer) {
+  const group = await createTestGroup(server, { memberCount: 4, pro: true });
+  const [ana, bruno, carla, diogo, elena] = group.players as [
+    TestMember,
+    TestMember,
+    TestMember,
+    TestMember,
+    TestMember,
+  ];
+  const events = [
+    { player: carla, minute: 4 },
+    { player: diogo, minute: 11 },
+    { player: bruno, assist: ana, minute: 25 },
+    { player: bruno, minute: 40 },
+    { player: bruno, minute: 58 },
+  ];
+  const matchday = await createFinishedMatchday(group, {
+    teams: [
+      [ana, bruno],
+      [carla, diogo],
+    ],
+    games: [{ events }],
+  });
+  return {
+    group,
+    matchday,
+    resultPath: `/matchday/${matchday.id}/result`,
+    ana,
+    bruno,
+    carla,
+    elena,
+  };
+}

@@ -48,7 +48,7 @@ export const results = {
     title: 'Cover photo',
     add: 'Add cover photo',
     change: 'Change cover photo',
-    uploading: 'Uploading photo',
+    uploading: 'Sending the photo',
     failed: "The photo wasn't uploaded",
     discard: 'Discard',
     removeTitle: 'Remove the cover photo?',
