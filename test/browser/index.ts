@@ -3,3 +3,4 @@ export * from '../support';
 export { auditScreen } from './audit';
 export { test } from './fixtures';
 export * from './locators';
+export * from './play';

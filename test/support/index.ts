@@ -3,6 +3,7 @@ export * from './finances';
 export * from './open-sheet';
 export * from './group-history';
 export * from './play';
+export * from './play-sheet';
 export * from './server-process';
 export * from './socket';
 export * from './test-group';

@@ -167,6 +167,17 @@ test('a result with one invalid event saves nothing', async () => {
   expect((await admin.get(`/matchdays/${matchday.id}`)).fixtures).toEqual(matchday.fixtures);
 });
 
+test('an event of a cleared game is not revived when the game is played again', async () => {
+  const { fixtureId, eventId } = await createLiveGame();
+  await recordEvent(admin, fixtureId, { player: ana }, eventId);
+  await admin.delete(`/fixtures/${fixtureId}/result`);
+  await startFixture(admin, fixtureId);
+
+  const { fixtures } = await recordEvent(admin, fixtureId, { player: ana }, eventId);
+
+  expect(fixtures).toMatchObject([{ state: 'live', homeScore: 0, events: [] }]);
+});
+
 test("a goal by another group's player is refused", async () => {
   const { eventPath } = await createLiveGame();
   const otherGroup = await createTestGroup(server);

@@ -1,4 +1,4 @@
-import { settleSpots } from '@fullside/core';
+import { hasLockedTeams, settleSpots } from '@fullside/core';
 import type { Matchday, MatchdaySheet, Viewer } from '@fullside/core/wire';
 import { sql } from 'kysely';
 import type { Context } from '../context';
@@ -24,10 +24,12 @@ export async function readSheets(context: Context, ids: readonly string[]) {
 export const readSheet = (context: Context, id: string) =>
   readSheets(context, [id]).then(onlySheet);
 
-export const seenBy = ({ membershipId, role }: Viewer, sheet: MatchdaySheet): Matchday => ({
-  ...sheet,
-  viewer: { membershipId, role },
-});
+export function seenBy({ membershipId, role }: Viewer, sheet: MatchdaySheet): Matchday {
+  // The sums of several builds from the same players would reveal single ratings.
+  const hidesStrength = role !== 'admin' && !hasLockedTeams(sheet);
+  const teams = hidesStrength ? sheet.teams.map((team) => ({ ...team, strength: 0 })) : sheet.teams;
+  return { ...sheet, teams, viewer: { membershipId, role } };
+}
 
 /** Promotes those who wait beside a free spot once the regulars' window has closed. */
 export async function settleDueSheets(context: Context) {
