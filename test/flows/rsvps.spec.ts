@@ -182,6 +182,21 @@ test('a link with an invite leads a non-member through Join to the matchday', as
   await expect(getStatus(page)).toContainText('Are you playing?');
 });
 
+test('the venue opens as a map search', async ({ server, openApp }) => {
+  const { admin, createMatchday } = await createTestGroup(server);
+  const { id } = await createMatchday({ venue: 'São Jorge & Co #2' });
+  const page = await openApp(admin, `/matchday/${id}`);
+  const openedUrls: string[] = [];
+  await page.exposeFunction('recordUrl', (url) => void openedUrls.push(url));
+  await page.evaluate('void (window.open = window.recordUrl)');
+
+  await getButton(page, /Open in maps/).click();
+
+  await expect
+    .poll(() => openedUrls.map((url) => new URL(url).searchParams.get('query')))
+    .toEqual(['São Jorge & Co #2']);
+});
+
 test('Add to calendar hands over the calendar file', async ({ server, openApp }) => {
   const { admin, createMatchday } = await createTestGroup(server);
   const page = await openApp(admin, `/matchday/${(await createMatchday()).id}`);

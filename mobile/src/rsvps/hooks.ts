@@ -36,6 +36,7 @@ export function useMatchdayMutation<Input>(
   request: (matchdayId: string, input: Input) => Promise<Matchday>,
 ) {
   return useMutation({
+    mutationKey: queryKeys.matchday(matchdayId),
     mutationFn: (input: Input) => request(matchdayId, input),
     onSuccess: useCacheMatchday(),
     onError: showErrorToast,

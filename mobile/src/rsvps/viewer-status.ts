@@ -13,7 +13,7 @@ import { i18n } from '../i18n';
 import type { OptimisticMatchday } from '../sync';
 import { joinParts } from './format';
 
-export type ViewerStatus = { tint: Tint; icon: IconName; title: string; body: string };
+type ViewerStatus = { tint: Tint; icon: IconName; title: string; body: string };
 
 const styles = {
   pending: { tint: 'accent', icon: 'cloud-upload-outline' },
@@ -71,9 +71,18 @@ function getWaitlistBody(matchday: Matchday, now: Date) {
   return i18n.t('rsvps.status.waitlistFull');
 }
 
+function getUnassignedStatus({ tournament, teams, viewer }: Matchday): ViewerStatus {
+  const status = getStaticStatus('inNoTeam');
+  const squad = tournament?.squads.find((entry) =>
+    entry.membershipIds.includes(viewer.membershipId),
+  );
+  if (!squad || teams.some((team) => team.squadId === squad.id)) return status;
+  return { ...status, body: i18n.t('rsvps.status.squadNotPlaying', { team: squad.name }) };
+}
+
 function getConfirmedStatus(matchday: Matchday, rsvp: Rsvp, now: Date): ViewerStatus {
   const team = findPlayerTeam(matchday, rsvp.membershipId);
-  if (!team && matchday.state !== 'open') return getStaticStatus('inNoTeam');
+  if (!team && matchday.state !== 'open') return getUnassignedStatus(matchday);
 
   const { startsAt, timeZone } = matchday;
   const admin = findPlayer(matchday, rsvp.answeredBy);

@@ -1,21 +1,43 @@
-import { formatInZone } from '@fullside/core';
+import { formatInZone, standingOf } from '@fullside/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text, Touchable } from '../../components/ui';
+import { useIsOnline } from '../../sync';
 import { formatPlayerCount, formatZoneNote, joinParts } from '../format';
 import { useAnswer } from '../useAnswer';
 import { getViewerStatus } from '../viewer-status';
 import type { MatchdayProps } from './matchday-props';
 import { StateBadge } from './StateBadge';
 
+function SummaryLine({ matchday, now }: MatchdayProps) {
+  const { state, viewer } = matchday;
+  if (state === 'cancelled') return null;
+
+  const status = getViewerStatus(matchday, now);
+  return (
+    <View className="flex-row flex-wrap gap-x-2" aria-live="polite">
+      {standingOf(matchday, viewer.membershipId) && (
+        <Text variant="caption" weight="bold" color={status.tint}>
+          {status.title}
+        </Text>
+      )}
+      <Text variant="caption" color="muted">
+        {state === 'draft' ? status.title : formatPlayerCount(matchday)}
+      </Text>
+    </View>
+  );
+}
+
 export function CompactCard({ matchday, now }: MatchdayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { isIn, isOut, answerIn } = useAnswer(matchday);
   const { id, startsAt, timeZone, venue, state } = matchday;
-  const status = getViewerStatus(matchday, now);
-  const canAnswerIn = state === 'open' && !isIn && now < new Date(startsAt);
+  // Offline, `now` is only the device's clock, so the server is left to decide.
+  const hasKickedOff = isOnline && now >= new Date(startsAt);
+  const canAnswerIn = state === 'open' && !isIn && !hasKickedOff;
   return (
     <View testID="matchday-row" className="flex-row items-center gap-3 px-4 py-3">
       <Touchable
@@ -38,16 +60,7 @@ export function CompactCard({ matchday, now }: MatchdayProps) {
           <Text variant="caption" color="muted" numberOfLines={1}>
             {joinParts([formatZoneNote(matchday), venue])}
           </Text>
-          <View className="flex-row flex-wrap gap-x-2" aria-live="polite">
-            {(isIn || isOut) && (
-              <Text variant="caption" weight="bold" color={status.tint}>
-                {status.title}
-              </Text>
-            )}
-            <Text variant="caption" color="muted">
-              {state === 'draft' ? status.title : formatPlayerCount(matchday)}
-            </Text>
-          </View>
+          <SummaryLine matchday={matchday} now={now} />
         </View>
         {!canAnswerIn && <Icon name="chevron-forward" size={18} color="muted" />}
       </Touchable>

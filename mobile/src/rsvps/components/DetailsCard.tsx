@@ -1,16 +1,17 @@
+import { getCheckedInIds } from '@fullside/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Icon, Row, Rows, Text } from '../../components/ui';
+import { Button, Row, Rows, Text } from '../../components/ui';
 import { useGroup } from '../../groups';
 import { shareText } from '../../lib';
 import { formatRelativeDay, joinParts } from '../format';
 import { useAddToCalendar } from '../hooks';
-import { openVenueInMaps } from '../maps';
 import { formatSharedList } from '../share-list';
 import type { MatchdayProps } from './matchday-props';
 import { SpotsMeter } from './SpotsMeter';
 import { StateBadge } from './StateBadge';
+import { VenueRow } from './VenueRow';
 
 function ShareButtons({ matchday, now }: MatchdayProps) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function DetailsCard({ matchday, now }: MatchdayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { state, venue, teamCount, matchLengthMin, repeatsWeekly, tournament } = matchday;
+  const checkedInCount = getCheckedInIds(matchday).length;
   return (
     <Rows>
       <View className="gap-2 p-4">
@@ -55,16 +57,11 @@ export function DetailsCard({ matchday, now }: MatchdayProps) {
           {joinParts([
             t('rsvps.details.format', { teamCount, minutes: matchLengthMin }),
             repeatsWeekly && t('rsvps.details.weekly'),
+            checkedInCount > 0 && t('rsvps.details.checkedIn', { count: checkedInCount }),
           ])}
         </Text>
       </View>
-      <Row
-        icon="location-outline"
-        title={venue}
-        subtitle={t('rsvps.details.openMap')}
-        trailing={<Icon name="open-outline" size={18} color="muted" />}
-        onPress={() => openVenueInMaps(venue)}
-      />
+      <VenueRow venue={venue} />
       {tournament && (
         <Row
           icon="trophy-outline"

@@ -22,26 +22,26 @@ export function HeroCard({ matchday, now }: MatchdayProps) {
         className="gap-3"
         onPress={() => navigation.navigate('Matchday', { matchdayId: id })}
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-2">
-          <Text variant="label">{formatRelativeDay(matchday, now)}</Text>
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Text variant="label" className="grow">
+            {formatRelativeDay(matchday, now)}
+          </Text>
           <StateBadge matchday={matchday} now={now} />
+          <Icon name="chevron-forward" size={18} color="muted" />
         </View>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 gap-1">
-            <View className="flex-row flex-wrap gap-x-2.5">
-              <Text variant="title">{formatInZone(startsAt, timeZone, 'EEE d MMM')}</Text>
-              <Text variant="title" color="accent">
-                {formatInZone(startsAt, timeZone, 'HH:mm')}
-              </Text>
-            </View>
-            <View className="flex-row items-center gap-1.5">
-              <Icon name="location-outline" size={16} color="muted" />
-              <Text variant="small" color="muted" numberOfLines={2} className="flex-1">
-                {joinParts([venue, formatZoneNote(matchday)])}
-              </Text>
-            </View>
+        <View className="gap-1">
+          <View className="flex-row flex-wrap gap-x-2.5">
+            <Text variant="title">{formatInZone(startsAt, timeZone, 'EEE d MMM')}</Text>
+            <Text variant="title" color="accent">
+              {formatInZone(startsAt, timeZone, 'HH:mm')}
+            </Text>
           </View>
-          <Icon name="chevron-forward" color="muted" />
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="location-outline" size={16} color="muted" />
+            <Text variant="small" color="muted" numberOfLines={2} className="flex-1">
+              {joinParts([venue, formatZoneNote(matchday)])}
+            </Text>
+          </View>
         </View>
         <SpotsMeter matchday={matchday} />
         <AvatarStack matchday={matchday} />

@@ -1,5 +1,5 @@
 import { formatKickoff, getLockedTeams } from '@fullside/core';
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,6 +21,7 @@ export function MatchdayDetail({ matchday, now }: MatchdayProps) {
   const [tab, setTab] = useState<'players' | 'log'>('players');
   const [sheet, setSheet] = useState<SheetState | null>(null);
   const { id, startsAt, timeZone, groupName, state } = matchday;
+  const isSaving = useIsMutating({ mutationKey: queryKeys.matchday(id) }) > 0;
   const hasTeams = getLockedTeams(matchday).length > 0;
   const tabs = [
     { value: 'players', label: t(hasTeams ? 'rsvps.tabs.teams' : 'rsvps.tabs.players') },
@@ -31,7 +32,7 @@ export function MatchdayDetail({ matchday, now }: MatchdayProps) {
     <>
       <Screen
         title={formatKickoff(startsAt, timeZone)}
-        subtitle={joinParts([formatZoneNote(matchday), groupName])}
+        subtitle={isSaving ? t('rsvps.saving') : joinParts([formatZoneNote(matchday), groupName])}
         actions={
           <IconButton
             icon="ellipsis-horizontal"

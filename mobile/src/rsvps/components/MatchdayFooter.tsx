@@ -4,9 +4,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui';
 import { useMatchdayControls } from '../../play';
+import type { OptimisticMatchday } from '../../sync';
 import { AnswerButtons } from './AnswerButtons';
 import { CantComeButton } from './CantComeButton';
 import { DestinationButton } from './DestinationButton';
+
+function PlanButton({ groupId }: { groupId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      label={t('rsvps.step.seePlan')}
+      onPress={() => navigation.navigate('Settings', { groupId })}
+    />
+  );
+}
 
 function BuildTeamsButton({ matchdayId }: { matchdayId: string }) {
   const { t } = useTranslation();
@@ -43,13 +55,15 @@ function hasViewerAnsweredIn(matchday: Matchday) {
 export function hasFooterActions(matchday: Matchday) {
   if (matchday.state === 'locked')
     return matchday.viewer.role === 'admin' || hasViewerAnsweredIn(matchday);
-  return matchday.state !== 'draft' && matchday.state !== 'cancelled';
+  return matchday.state !== 'cancelled';
 }
 
 /** The viewer's own answer and, for an admin, the matchday's next step. */
-export function MatchdayFooter({ matchday }: { matchday: Matchday }) {
+export function MatchdayFooter({ matchday }: { matchday: OptimisticMatchday }) {
   const isAdmin = matchday.viewer.role === 'admin';
   switch (matchday.state) {
+    case 'draft':
+      return <PlanButton groupId={matchday.groupId} />;
     case 'open':
       return (
         <>

@@ -1,4 +1,4 @@
-import { findPlayerTeam, getLockedTeams, silentPlayers } from '@fullside/core';
+import { canEditMatchday, findPlayerTeam, getLockedTeams, silentPlayers } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Row } from '../../components/ui';
@@ -76,7 +76,9 @@ export function PlayerLists(props: SectionProps) {
       )}
       <PlayerList {...props} kind="waitlist" players={waitlist} />
       <PlayerList {...props} kind="out" players={out} />
-      <PlayerList {...props} kind="unanswered" players={unanswered} action={remindButton} />
+      {canEditMatchday(matchday) && (
+        <PlayerList {...props} kind="unanswered" players={unanswered} action={remindButton} />
+      )}
     </>
   );
 }

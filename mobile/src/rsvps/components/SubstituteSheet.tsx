@@ -1,7 +1,7 @@
 import { getDisplayName, listSubstitutes, standingOf } from '@fullside/core';
 import type { Matchday, RosterChange } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
-import { MenuSheet } from '../../components/ui';
+import { Button, MenuSheet } from '../../components/ui';
 import { Avatar } from '../../photos';
 import { changeRoster } from '../api';
 import { useMatchdayMutation } from '../hooks';
@@ -50,15 +50,15 @@ export function SubstituteSheet({ matchday, vacancy, onAddGuest, onClose }: Subs
       title={title}
       subtitle={t('rsvps.substitute.subtitle')}
       onClose={onClose}
-      items={[
-        ...playerItems,
-        {
-          title: t('rsvps.guest.add'),
-          subtitle: t('rsvps.substitute.guestHint'),
-          icon: 'person-add-outline',
-          onPress: onAddGuest,
-        },
-      ]}
+      items={playerItems}
+      footer={
+        <Button
+          variant="secondary"
+          icon="person-add-outline"
+          label={t('rsvps.guest.add')}
+          onPress={onAddGuest}
+        />
+      }
     />
   );
 }
