@@ -2,15 +2,15 @@ import { searchable } from '@fullside/core';
 import type { FormikValues } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CheckRow, Rows, Sheet, Text, type Option } from '../ui';
-import { Field, Input, PickerButton } from './Field';
+import { CheckRow, Rows, Sheet, type Option } from '../ui';
+import { Field, PickerButton } from './Field';
+import { SearchableRows } from './SearchableRows';
 import { bindField, type FieldProps } from './useForm';
 
 /** `keywords` are searched but not shown. */
 export type SelectOption = Option<string> & { detail?: string; keywords?: string };
 
 const minOptionsForSearch = 9;
-const maxVisibleOptions = 30;
 
 function filterOptions(options: SelectOption[], query: string) {
   const words = searchable(query).split(' ');
@@ -31,45 +31,26 @@ type OptionSheetProps = {
 };
 
 function OptionSheet({ title, options, value, onSelect, onClose }: OptionSheetProps) {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const isLong = options.length >= minOptionsForSearch;
-  const selectedOptions = isLong ? options.filter((option) => option.value === value) : [];
-  const matches = query
-    ? filterOptions(options, query)
-    : [...new Set([...selectedOptions, ...options])];
+  const selectedOptions = options.filter((option) => option.value === value);
+  const findMatches = (query: string) =>
+    query ? filterOptions(options, query) : [...new Set([...selectedOptions, ...options])];
+  const renderOption = (option: SelectOption) => (
+    <CheckRow
+      key={option.value}
+      role="radio"
+      title={option.label}
+      subtitle={option.detail}
+      checked={option.value === value}
+      onPress={() => onSelect(option.value)}
+    />
+  );
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {isLong && (
-        <Input
-          label={t('form.search')}
-          placeholder={t('form.search')}
-          autoCorrect={false}
-          value={query}
-          onChangeText={setQuery}
-        />
-      )}
-      {matches.length === 0 ? (
-        <Text color="muted">{t('form.noMatch', { query })}</Text>
+      {options.length >= minOptionsForSearch ? (
+        <SearchableRows findMatches={findMatches} renderRow={renderOption} />
       ) : (
-        <Rows>
-          {matches.slice(0, maxVisibleOptions).map((option) => (
-            <CheckRow
-              key={option.value}
-              role="radio"
-              title={option.label}
-              subtitle={option.detail}
-              checked={option.value === value}
-              onPress={() => onSelect(option.value)}
-            />
-          ))}
-        </Rows>
-      )}
-      {matches.length > maxVisibleOptions && (
-        <Text variant="small" color="muted">
-          {t('form.keepTyping', { count: matches.length - maxVisibleOptions })}
-        </Text>
+        <Rows>{options.map(renderOption)}</Rows>
       )}
     </Sheet>
   );
