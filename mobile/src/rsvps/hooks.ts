@@ -7,11 +7,17 @@ import { showErrorToast, showToast } from '../components/ui';
 import { i18n } from '../i18n';
 import { shareFile } from '../lib';
 import { useMatchday } from '../sync';
+import { useRatings } from '../teams';
 import { fetchCalendarFile, fetchSpotLog, remindUnanswered } from './api';
 
-/** `useMatchday` that refetches when a promotion falls due at `now`, ahead of the server's timer. */
+/**
+ * `useMatchday` that refetches when a promotion falls due at `now`, ahead of the server's timer.
+ * It also caches an admin's ratings, so that teams can be built offline.
+ */
 export function useSettledMatchday(matchdayId: string, now: Date) {
   const query = useMatchday(matchdayId);
+  useRatings(matchdayId);
+
   const { data, refetch } = query;
   const isPromotionDue = data && settleSpots(data, now).confirmed.length > data.confirmed.length;
   useEffect(() => {
@@ -21,7 +27,7 @@ export function useSettledMatchday(matchdayId: string, now: Date) {
 }
 
 /** Returns a function that writes a response into the matchday's query. */
-export function useCacheMatchday() {
+export function useCachePlayerChange() {
   const queryClient = useQueryClient();
   return (matchday: Matchday) => {
     queryClient.setQueryData(queryKeys.matchday(matchday.id), matchday);
@@ -38,7 +44,7 @@ export function useMatchdayMutation<Input>(
   return useMutation({
     mutationKey: queryKeys.matchday(matchdayId),
     mutationFn: (input: Input) => request(matchdayId, input),
-    onSuccess: useCacheMatchday(),
+    onSuccess: useCachePlayerChange(),
     onError: showErrorToast,
   });
 }

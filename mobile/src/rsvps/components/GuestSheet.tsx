@@ -4,7 +4,7 @@ import { object } from 'yup';
 import { FormSheet, requiredString, StepperField, TextField, useForm } from '../../components/form';
 import { Callout } from '../../components/ui';
 import { addGuest } from '../api';
-import { useCacheMatchday } from '../hooks';
+import { useCachePlayerChange } from '../hooks';
 import { formatPriorityEnd } from '../viewer-status';
 import type { MatchdayProps, Vacancy } from './matchday-props';
 
@@ -25,13 +25,13 @@ type GuestSheetProps = MatchdayProps & { vacancy?: Vacancy; onClose: () => void 
 
 export function GuestSheet({ matchday, now, vacancy, onClose }: GuestSheetProps) {
   const { t } = useTranslation();
-  const cacheMatchday = useCacheMatchday();
+  const cachePlayerChange = useCachePlayerChange();
   const form = useForm({
     initialValues: { name: '', skill: 5 },
     schema,
     submit: (values) => addGuest(matchday.id, { ...values, ...getVacancyFields(vacancy) }),
     onSaved(saved) {
-      cacheMatchday(saved);
+      cachePlayerChange(saved);
       onClose();
     },
   });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorCode, useNow } from '../../api';
 import { QueryState, Screen } from '../../components/ui';
-import { useRatings } from '../../teams';
 import { useSettledMatchday } from '../hooks';
 import { JoinOffer } from './JoinOffer';
 import { MatchdayDetail } from './MatchdayDetail';
@@ -10,8 +9,6 @@ export function MatchdayScreen({ matchdayId, invite }: { matchdayId: string; inv
   const { t } = useTranslation();
   const now = useNow();
   const query = useSettledMatchday(matchdayId, now);
-  // Caches an admin's ratings, so that teams can be built offline.
-  useRatings(matchdayId);
 
   if (getErrorCode(query.error) === 'not_found')
     return <JoinOffer matchdayId={matchdayId} invite={invite} />;
