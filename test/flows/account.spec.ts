@@ -42,6 +42,17 @@ test('a user turns e-mail notices off', async ({ server, openApp }) => {
   await expect.poll(() => user.get('/me')).toMatchObject({ emailNotices: false });
 });
 
+test('signing out revokes the session and resets the URL', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp('Rui'), '/account');
+  const signOutResponse = page.waitForResponse('**/auth/sign-out');
+
+  await getButton(page, 'Sign out').click();
+  await getButton(getDialog(page), 'Sign out').click();
+
+  expect((await signOutResponse).status()).toBe(200);
+  await expect(page).toHaveURL('/');
+});
+
 test('signing out offline warns about an unsent answer and wipes the device', async ({
   server,
   openApp,

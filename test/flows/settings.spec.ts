@@ -80,8 +80,15 @@ test('a member reads the settings but cannot edit them', async ({ server, openAp
   const page = await openSettings(openApp, group, group.members[0]);
 
   await expect(getVisibleText(page, 'No slide tackles.')).toBeVisible();
-  await expect(page.getByRole('main').getByRole('button')).toHaveText([/Members/, /Leave group/]);
+  await expect(page.getByRole('main').getByRole('button')).toHaveText([
+    /Members/,
+    /Rules/,
+    /Leave group/,
+  ]);
   await auditScreen(page, 'settings-as-member');
+  await getButton(page, /^Rules/).click();
+  await expect(getDialog(page)).toContainText('Bring a bib.');
+  await auditScreen(page, 'rules-as-member');
 });
 
 test('a member leaves the group', async ({ server, openApp }) => {

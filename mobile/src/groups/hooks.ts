@@ -1,6 +1,6 @@
 import type { Group, GroupChanges, ListedGroup, Membership } from '@fullside/core/wire';
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { api, queryKeys } from '../api';
 import { createCacheSeeder } from '../sync';
 import { updateGroup } from './api';
@@ -33,18 +33,23 @@ export const useMembers = (groupId: string) =>
     queryFn: () => api.get<Membership[]>(`/groups/${groupId}/members`),
   });
 
+function refetchGroup(queryClient: QueryClient, groupId: string) {
+  const staleKeys = [queryKeys.groups, queryKeys.groupRoot(groupId), queryKeys.allMatchdays];
+  return Promise.all(staleKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
+
+/** Returns a function that refetches every query that shows the group's settings or members. */
+export function useRefetchGroup(groupId: string) {
+  const queryClient = useQueryClient();
+  return () => refetchGroup(queryClient, groupId);
+}
+
 /** Returns a function that caches a group from a response and refetches what depends on it. */
 export function useCacheGroup() {
   const queryClient = useQueryClient();
   return (group: Group) => {
     queryClient.setQueryData(queryKeys.group(group.id), group);
-    for (const queryKey of [
-      queryKeys.groups,
-      queryKeys.groupRoot(group.id),
-      queryKeys.allMatchdays,
-    ]) {
-      void queryClient.invalidateQueries({ queryKey });
-    }
+    void refetchGroup(queryClient, group.id);
   };
 }
 

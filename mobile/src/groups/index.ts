@@ -4,4 +4,11 @@ export { JoinScreen } from './components/JoinScreen';
 export { NewGroupScreen } from './components/NewGroupScreen';
 export { PendingClaims } from './components/PendingClaims';
 export { TimeZoneField } from './components/TimeZoneField';
-export { useCacheGroup, useGroup, useGroups, useMembers, useSaveGroup } from './hooks';
+export {
+  useCacheGroup,
+  useGroup,
+  useGroups,
+  useMembers,
+  useRefetchGroup,
+  useSaveGroup,
+} from './hooks';

@@ -4,7 +4,7 @@ import { useMutation, useMutationState, useQuery, useQueryClient } from '@tansta
 import { useTranslation } from 'react-i18next';
 import { queryKeys } from '../api';
 import { requestConfirmation, showErrorToast } from '../components/ui';
-import { useGroup, useSaveGroup } from '../groups';
+import { useGroup, useRefetchGroup, useSaveGroup } from '../groups';
 import { fetchClaimRequests, fetchRemovedMembers, updateMember } from './api';
 
 export const useRemovedMembers = (groupId: string) =>
@@ -21,14 +21,6 @@ export function useClaimRequests(groupId: string) {
     enabled: isAdmin,
   });
   return isAdmin ? claims : [];
-}
-
-/** Returns a function that refetches every query that lists the group's members. */
-export function useRefetchMembers(groupId: string) {
-  const queryClient = useQueryClient();
-  const staleKeys = [queryKeys.groups, queryKeys.groupRoot(groupId), queryKeys.allMatchdays];
-  return () =>
-    Promise.all(staleKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
 function useOfferPriority(groupId: string) {
@@ -50,7 +42,7 @@ type MemberUpdate = { member: Membership; changes: MembershipChanges };
 /** Returns `savedMembers` with unsaved edits applied, so a refetch between quick taps reverts none. */
 export function useEditableMembers(group: Group, savedMembers: Membership[]) {
   const queryClient = useQueryClient();
-  const refetchMembers = useRefetchMembers(group.id);
+  const refetchGroup = useRefetchGroup(group.id);
   const offerPriority = useOfferPriority(group.id);
   const mutationKey = queryKeys.members(group.id);
 
@@ -63,7 +55,7 @@ export function useEditableMembers(group: Group, savedMembers: Membership[]) {
       queryClient.setQueryData<Membership[]>(queryKeys.members(group.id), (cached) =>
         cached?.map((member) => (member.id === saved.id ? saved : member)),
       );
-      void refetchMembers();
+      void refetchGroup();
     },
     onError: showErrorToast,
   });

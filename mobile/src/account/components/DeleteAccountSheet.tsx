@@ -2,16 +2,16 @@ import { formerPlayerName } from '@fullside/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorCallout, Sheet, showToast } from '../../components/ui';
-import { useClearAccount } from '../../sync';
 import { deleteAccount } from '../api';
+import { useEndSession } from '../hooks';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
-  const clearAccount = useClearAccount();
+  const endSession = useEndSession();
   const deletion = useMutation({
     mutationFn: deleteAccount,
     async onSuccess() {
-      await clearAccount();
+      await endSession();
       showToast(t('account.delete.done'));
     },
   });

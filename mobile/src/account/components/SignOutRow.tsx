@@ -1,14 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation, Row } from '../../components/ui';
-import { useClearAccount, useQueuedActions } from '../../sync';
+import { useQueuedActions } from '../../sync';
 import { revokeSession } from '../api';
+import { useEndSession } from '../hooks';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const unsentCount = useQueuedActions().length;
-  const clearAccount = useClearAccount();
-  const signOut = useMutation({ mutationFn: () => revokeSession().then(clearAccount) });
+  const endSession = useEndSession();
+  const signOut = useMutation({ mutationFn: () => revokeSession().then(endSession) });
 
   async function confirmSignOut() {
     const hasUnsent = unsentCount > 0;

@@ -44,6 +44,9 @@ export function AcceptInviteForm({ code, invite, matchdayId }: AcceptInviteFormP
 
   const footer = (
     <>
+      {invite.isFull && selection === 'new' && (
+        <Callout title={t('groups.join.fullTitle')} text={t('groups.join.fullBody')} />
+      )}
       <ErrorCallout error={join.error} />
       <Button
         variant="gold"
@@ -62,7 +65,7 @@ export function AcceptInviteForm({ code, invite, matchdayId }: AcceptInviteFormP
   return (
     <Screen title={t('groups.join.title')} footer={footer}>
       <View className={`items-center gap-2 ${hasClaimablePlayers ? '' : 'grow justify-center'}`}>
-        <IconTile name="football-outline" large />
+        {!hasClaimablePlayers && <IconTile name="football-outline" large />}
         <Text variant="label" className="mt-2">
           {t('groups.join.invitedTo')}
         </Text>
@@ -79,9 +82,6 @@ export function AcceptInviteForm({ code, invite, matchdayId }: AcceptInviteFormP
           </Text>
         )}
       </View>
-      {invite.isFull && selection === 'new' && (
-        <Callout title={t('groups.join.fullTitle')} text={t('groups.join.fullBody')} />
-      )}
       {hasClaimablePlayers && (
         <ClaimPicker
           players={invite.claimablePlayers}

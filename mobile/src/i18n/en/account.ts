@@ -6,7 +6,7 @@ export const account = {
   nameHint: 'Your groups see it on lists, teams and results.',
   photo: 'Photo',
   photoTitle: 'Your photo',
-  addPhoto: 'Add one, so that new players know who you are',
+  addPhoto: 'Help new players recognize you',
   changePhoto: 'Change or remove it',
   savingPhoto: 'Saving…',
   notices: 'Notices',

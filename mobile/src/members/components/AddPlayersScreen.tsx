@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { FormScreen, TextField, useForm } from '../../components/form';
 import { Button, Callout, showErrorToast, showToast } from '../../components/ui';
-import { useGroup, useMembers } from '../../groups';
+import { useGroup, useMembers, useRefetchGroup } from '../../groups';
 import { usePlan } from '../../plan';
 import { addPlayers } from '../api';
-import { useRefetchMembers } from '../hooks';
 import { isSelectable, NamePreview, type PreviewEntry } from './NamePreview';
 
 const getSelectedNames = (entries: PreviewEntry[]) =>
@@ -29,7 +28,7 @@ export function AddPlayersScreen({ groupId }: { groupId: string }) {
   const navigation = useNavigation();
   const groupName = useGroup(groupId).data?.name;
   const existingNames = useMembers(groupId).data?.map(({ displayName }) => displayName) ?? [];
-  const refetchMembers = useRefetchMembers(groupId);
+  const refetchGroup = useRefetchGroup(groupId);
   const [selectionByName, setSelectionByName] = useState(new Map<string, boolean>());
 
   const buildEntries = (text: string) =>
@@ -53,7 +52,7 @@ export function AddPlayersScreen({ groupId }: { groupId: string }) {
     submit: ({ text }) => addPlayers(groupId, getSelectedNames(buildEntries(text))),
     async onSaved(added) {
       navigation.goBack();
-      await refetchMembers();
+      await refetchGroup();
       showToast(t('members.add.done', { count: added.length }));
     },
   });

@@ -11,14 +11,15 @@ import {
   showToast,
   Text,
 } from '../../components/ui';
+import { useRefetchGroup } from '../../groups';
 import { decideClaim, type ClaimDecision } from '../api';
-import { useClaimRequests, useRefetchMembers } from '../hooks';
+import { useClaimRequests } from '../hooks';
 
 const decisions = ['decline', 'confirm'] as const;
 
 function ClaimCard({ groupId, claim }: { groupId: string; claim: ClaimRequest }) {
   const { t } = useTranslation();
-  const refetchMembers = useRefetchMembers(groupId);
+  const refetchGroup = useRefetchGroup(groupId);
   const decide = useMutation({
     mutationFn: (decision: ClaimDecision) => decideClaim(groupId, claim.id, decision),
     onSuccess(_reply, decision) {
@@ -26,7 +27,7 @@ function ClaimCard({ groupId, claim }: { groupId: string; claim: ClaimRequest })
         showToast(t('members.claims.confirmed', { name: claim.claimantName }));
     },
     onError: showErrorToast,
-    onSettled: refetchMembers,
+    onSettled: refetchGroup,
   });
 
   return (

@@ -47,6 +47,7 @@ export function MemberList({ group, savedMembers }: MemberListProps) {
         data={matches}
         initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         renderItem={({ item: member }) => (
           <MemberRow

@@ -10,8 +10,8 @@ import {
   showErrorToast,
   showToast,
 } from '../../components/ui';
+import { useRefetchGroup } from '../../groups';
 import { removeMember } from '../api';
-import { useRefetchMembers } from '../hooks';
 import { MemberControls, type MemberControlsProps } from './MemberControls';
 import { MergeSheet } from './MergeSheet';
 import { RenameSheet } from './RenameSheet';
@@ -26,7 +26,7 @@ export function MemberSheet({ members, onOpenProfile, onClose, ...controls }: Me
   const { member, isSelf } = controls;
   const name = member.displayName;
   const { t } = useTranslation();
-  const refetchMembers = useRefetchMembers(member.groupId);
+  const refetchGroup = useRefetchGroup(member.groupId);
   const [openForm, setOpenForm] = useState<'rename' | 'merge'>();
   const closeForm = () => setOpenForm(undefined);
   const mergeCandidates = members.filter(
@@ -37,7 +37,7 @@ export function MemberSheet({ members, onOpenProfile, onClose, ...controls }: Me
     mutationFn: () => removeMember(member),
     async onSuccess() {
       onClose();
-      await refetchMembers();
+      await refetchGroup();
       showToast(t('members.remove.done', { name }));
     },
     onError: showErrorToast,

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { SelectField, SubmitButton, useForm } from '../../components/form';
 import { Callout, Sheet, showToast } from '../../components/ui';
+import { useRefetchGroup } from '../../groups';
 import { i18n } from '../../i18n';
 import { mergeMembers } from '../api';
-import { useRefetchMembers } from '../hooks';
 
 const schema = object({ duplicateId: string().required(() => i18n.t('members.merge.required')) });
 
@@ -19,14 +19,14 @@ type MergeSheetProps = {
 
 export function MergeSheet({ member, candidates, onMerged, onClose }: MergeSheetProps) {
   const { t } = useTranslation();
-  const refetchMembers = useRefetchMembers(member.groupId);
+  const refetchGroup = useRefetchGroup(member.groupId);
   const form = useForm({
     initialValues: { duplicateId: '' },
     schema,
     submit: ({ duplicateId }) => mergeMembers(member, duplicateId),
     async onSaved(merged) {
       onMerged();
-      await refetchMembers();
+      await refetchGroup();
       showToast(t('members.merge.done', { name: merged.displayName }));
     },
   });

@@ -6,6 +6,9 @@ export type PreviewEntry = PastedName & { isSelected: boolean };
 
 type NamePreviewProps = { entries: PreviewEntry[]; onToggle: (entry: PreviewEntry) => void };
 
+// Bounds the rendering time after an accidental paste of a whole document.
+const maxRowCount = 2 * limits.pastedNames;
+
 export const isSelectable = ({ status }: PastedName) => status === 'new' || status === 'heading';
 
 export function NamePreview({ entries, onToggle }: NamePreviewProps) {
@@ -35,7 +38,7 @@ export function NamePreview({ entries, onToggle }: NamePreviewProps) {
 
   return (
     <Section title={t('members.add.preview')}>
-      <Rows>{entries.map(renderEntry)}</Rows>
+      <Rows>{entries.slice(0, maxRowCount).map(renderEntry)}</Rows>
     </Section>
   );
 }

@@ -1,17 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Rows, Section, showErrorToast, showToast } from '../../components/ui';
+import { useRefetchGroup } from '../../groups';
 import { restoreMember } from '../api';
-import { useRefetchMembers, useRemovedMembers } from '../hooks';
+import { useRemovedMembers } from '../hooks';
 
 export function RemovedMembers({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const { data: members = [] } = useRemovedMembers(groupId);
-  const refetchMembers = useRefetchMembers(groupId);
+  const refetchGroup = useRefetchGroup(groupId);
   const restore = useMutation({
     mutationFn: restoreMember,
     async onSuccess({ displayName }) {
-      await refetchMembers();
+      await refetchGroup();
       showToast(t('members.restored', { name: displayName }));
     },
     onError: showErrorToast,

@@ -3,18 +3,18 @@ import type { Membership } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormSheet, requiredString, TextField, useForm } from '../../components/form';
+import { useRefetchGroup } from '../../groups';
 import { updateMember } from '../api';
-import { useRefetchMembers } from '../hooks';
 
 const schema = object({ displayName: requiredString(limits.nameLength) });
 
 export function RenameSheet({ member, onClose }: { member: Membership; onClose: () => void }) {
   const { t } = useTranslation();
-  const refetchMembers = useRefetchMembers(member.groupId);
+  const refetchGroup = useRefetchGroup(member.groupId);
   const form = useForm({
     initialValues: { displayName: member.displayName },
     schema,
-    submit: (changes) => updateMember(member, changes).then(refetchMembers),
+    submit: (changes) => updateMember(member, changes).then(refetchGroup),
     onSaved: onClose,
   });
 

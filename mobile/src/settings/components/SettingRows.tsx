@@ -12,16 +12,16 @@ function createExcerpt(text: string) {
   return characters.length > rulesExcerptLength ? `${excerpt}…` : excerpt;
 }
 
-type SettingRowsProps = { group: Group; onEdit: (sheetName: SheetName) => void };
+type SettingRowsProps = { group: Group; onOpenSheet: (sheetName: SheetName) => void };
 
-/** Each setting with its value. Only an admin can press a row. */
-export function SettingRows({ group, onEdit }: SettingRowsProps) {
+/** Each setting with its value. Only an admin can edit one. */
+export function SettingRows({ group, onOpenSheet }: SettingRowsProps) {
   const { t } = useTranslation();
   const isAdmin = group.viewer.role === 'admin';
   const createEditHandler = (sheetName: SheetName) =>
-    isAdmin ? () => onEdit(sheetName) : undefined;
+    isAdmin ? () => onOpenSheet(sheetName) : undefined;
 
-  const rules = isAdmin ? createExcerpt(group.rules) : group.rules;
+  const showRules = group.rules ? () => onOpenSheet('rulesText') : undefined;
   const priority =
     group.priorityWindowHours > 0
       ? t('settings.priority.value', { count: group.priorityWindowHours })
@@ -47,8 +47,8 @@ export function SettingRows({ group, onEdit }: SettingRowsProps) {
           <Row
             icon="document-text-outline"
             title={t('settings.rules.title')}
-            subtitle={rules || t('settings.rules.empty')}
-            onPress={createEditHandler('rules')}
+            subtitle={createExcerpt(group.rules) || t('settings.rules.empty')}
+            onPress={createEditHandler('rules') ?? showRules}
           />
           <Row
             icon="globe-outline"

@@ -17,7 +17,7 @@ function Settings({ group }: { group: Group }) {
   return (
     <>
       <PlayersSection group={group} />
-      <SettingRows group={group} onEdit={setSheetName} />
+      <SettingRows group={group} onOpenSheet={setSheetName} />
       {isAdmin && <PlanSection groupId={group.id} />}
       <Rows>
         <Row

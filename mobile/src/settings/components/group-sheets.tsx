@@ -1,7 +1,9 @@
 import { limits } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { object, string } from 'yup';
 import { requiredString, TextField } from '../../components/form';
+import { Sheet, Text } from '../../components/ui';
 import { TimeZoneField } from '../../groups';
 import type { GroupSheetProps } from '../types';
 import { SettingSheet } from './SettingSheet';
@@ -50,6 +52,18 @@ export function RulesSheet(props: GroupSheetProps) {
         />
       )}
     </SettingSheet>
+  );
+}
+
+export function RulesTextSheet({ group, onClose }: GroupSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('settings.rules.title')} onClose={onClose}>
+      {/* Focusable, so that a keyboard can scroll long rules. */}
+      <View tabIndex={0}>
+        <Text selectable>{group.rules}</Text>
+      </View>
+    </Sheet>
   );
 }
 

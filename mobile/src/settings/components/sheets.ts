@@ -1,5 +1,5 @@
 import { DeleteGroupSheet } from './DeleteGroupSheet';
-import { NameSheet, RulesSheet, TimeZoneSheet } from './group-sheets';
+import { NameSheet, RulesSheet, RulesTextSheet, TimeZoneSheet } from './group-sheets';
 import { LeaveSheet } from './LeaveSheet';
 import { CheckInSheet, PrioritySheet, SpotLimitSheet } from './matchday-sheets';
 import { CurrencySheet, DuesSheet } from './money-sheets';
@@ -7,6 +7,7 @@ import { CurrencySheet, DuesSheet } from './money-sheets';
 export const sheets = {
   name: NameSheet,
   rules: RulesSheet,
+  rulesText: RulesTextSheet,
   timeZone: TimeZoneSheet,
   spotLimit: SpotLimitSheet,
   priority: PrioritySheet,
