@@ -20,6 +20,8 @@ export const eventIcons: Record<EventType, IconName> = {
   own_goal: 'return-down-back-outline',
 };
 
+export const assistIcon: IconName = 'footsteps-outline';
+
 export const getEventTypeOptions = () =>
   (['goal', 'tackle', 'own_goal'] as const).map((value) => ({
     value,

@@ -46,7 +46,7 @@ export function useTeamDraft(matchday: Matchday, ratings: PlayerRating[]) {
     try {
       saveTeams(toTeamInputs(regenerateTeams(players, current.length, { current, seed })));
     } catch (error) {
-      showToast(getErrorMessage(error), { tint: 'accent', icon: 'scale-outline' });
+      showToast(getErrorMessage(error), { tint: 'accent', icon: 'shuffle-outline' });
     }
   }
 

@@ -23,7 +23,7 @@ export function Badge({ label, tint = 'muted', icon }: BadgeProps) {
 export function Bib({ color, size = 20 }: { color: TeamColor; size?: number }) {
   const palette = usePalette();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }}>
       <Path
         d="M6 2h3c0 2.5 1.2 4 3 4s3-1.5 3-4h3c0 4 .8 6.5 2.5 8v10.5a1.5 1.5 0 0 1-1.5 1.5H5a1.5 1.5 0 0 1-1.5-1.5V10C5.2 8.5 6 6 6 2Z"
         fill={palette.bib[color]}

@@ -14,7 +14,7 @@ function Side({ team, isHome }: { team: Team; isHome?: boolean }) {
         variant="small"
         weight="semibold"
         numberOfLines={2}
-        className={`flex-1 ${isHome ? 'text-left' : 'text-right'}`}
+        className={`min-w-0 flex-1 ${isHome ? 'text-left' : 'text-right'}`}
       >
         {team.name}
       </Text>

@@ -2,7 +2,7 @@ import { findPlayer, getLineupIds, getSideIds, requireTeam } from '@fullside/cor
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Entrance, Icon, Text, Touchable } from '../../components/ui';
-import { eventIcons, formatEvent } from '../format';
+import { assistIcon, eventIcons, formatEvent } from '../format';
 import type { Recorder } from '../useRecorder';
 import { PlayerTile, type TileAction } from './PlayerTile';
 import type { FixtureProps } from './props';
@@ -39,7 +39,7 @@ function Lineup({ matchday, fixture, recorder, teamId }: LineupsProps & { teamId
     if (recorder.promptedGoal) {
       return {
         label: t('play.assistBy', { player: displayName }),
-        highlight: { tint: 'accent', icon: 'navigate-outline' },
+        highlight: { tint: 'accent', icon: assistIcon },
         onPress: () => recorder.answerAssistPrompt(playerId),
       };
     }

@@ -1,4 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Stripes } from '../../components/ui';
 import { useRecorder } from '../useRecorder';
 import { EventFeed } from './EventFeed';
 import { Lineups } from './Lineups';
@@ -9,11 +11,18 @@ import type { FixtureProps } from './props';
 import { RecorderBar } from './RecorderBar';
 import { Scoreboard } from './Scoreboard';
 
+// On a shorter window the scoreboard scrolls away, to leave room for the lineups.
+const minHeightForStickyScore = 640;
+
 /** The board of the game that is on. Members see it without the recorder. */
 export function LiveGame(props: FixtureProps) {
   const { matchday, fixture } = props;
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const adminRecorder = useRecorder(matchday.id, fixture);
   const recorder = matchday.viewer.role === 'admin' ? adminRecorder : undefined;
+  const hint =
+    recorder && t(`play.live.hints.${recorder.promptedGoal ? 'assist' : recorder.eventType}`);
 
   return (
     <LiveFrame
@@ -21,15 +30,18 @@ export function LiveGame(props: FixtureProps) {
       layout="fixed"
       footer={recorder && <RecorderBar {...props} recorder={recorder} />}
     >
-      <View className="px-4 pb-2 pt-1">
-        <Scoreboard {...props}>
-          <MatchClock {...props} />
-        </Scoreboard>
-      </View>
-      <ScrollView tabIndex={0} contentContainerClassName="gap-6 px-4 pb-5">
-        <Lineups {...props} recorder={recorder} />
-        <EventFeed {...props} recorder={recorder} />
-        <PlayedGames matchday={matchday} />
+      <ScrollView tabIndex={0} stickyHeaderIndices={height >= minHeightForStickyScore ? [0] : []}>
+        <View className="bg-page px-5 pb-2 pt-1">
+          <Stripes />
+          <Scoreboard {...props}>
+            <MatchClock {...props} hint={hint} />
+          </Scoreboard>
+        </View>
+        <View className="gap-6 px-5 pb-5">
+          <Lineups {...props} recorder={recorder} />
+          <EventFeed {...props} recorder={recorder} />
+          <PlayedGames matchday={matchday} />
+        </View>
       </ScrollView>
     </LiveFrame>
   );

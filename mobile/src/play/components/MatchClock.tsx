@@ -4,16 +4,18 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useNow } from '../../api';
-import { LiveDot, Text } from '../../components/ui';
+import { LiveDot, Meter, Text } from '../../components/ui';
 import { formatClock } from '../format';
 import type { FixtureProps } from './props';
 
+type MatchClockProps = FixtureProps & { hint?: string };
+
 /** The time played against the match length. Vibrates once when time is up. */
-export function MatchClock({ matchday: { matchLengthMin }, fixture }: FixtureProps) {
+export function MatchClock({ matchday: { matchLengthMin }, fixture, hint }: MatchClockProps) {
   const { t } = useTranslation();
   const elapsedSeconds = getElapsedSeconds(fixture, useNow(1000));
-  const progress = Math.min(1, elapsedSeconds / (matchLengthMin * 60));
-  const isTimeUp = progress === 1;
+  const progress = elapsedSeconds / (matchLengthMin * 60);
+  const isTimeUp = progress >= 1;
 
   const wasTimeUp = useRef(isTimeUp);
   useEffect(() => {
@@ -22,22 +24,22 @@ export function MatchClock({ matchday: { matchLengthMin }, fixture }: FixturePro
   }, [isTimeUp]);
 
   return (
-    <View role="timer" className="gap-2 px-4 pb-3">
+    <View className="gap-1.5 px-4 pb-3">
       <View className="flex-row items-center justify-center gap-2">
         <LiveDot />
-        <Text variant="small" weight="bold" color={isTimeUp ? 'bad' : 'ink'}>
+        <Text role="timer" variant="small" weight="bold" color={isTimeUp ? 'bad' : 'ink'}>
           {t(isTimeUp ? 'play.live.clockOver' : 'play.live.clock', {
             elapsed: formatClock(elapsedSeconds),
             length: matchLengthMin,
           })}
         </Text>
+        {hint ? (
+          <Text variant="caption" color="muted" numberOfLines={1} className="flex-1 text-right">
+            {hint}
+          </Text>
+        ) : null}
       </View>
-      <View className="h-1 rounded-full bg-row">
-        <View
-          className={`h-1 rounded-full ${isTimeUp ? 'bg-bad' : 'bg-gold'}`}
-          style={{ width: `${progress * 100}%` }}
-        />
-      </View>
+      <Meter fraction={progress} color={isTimeUp ? 'bad' : 'accent'} />
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable, type IconName } from '../../components/ui';
 import { colors } from '../../theme';
-import { eventIcons } from '../format';
+import { assistIcon, eventIcons } from '../format';
 
 const highlightClasses = {
   accent: 'border-accent bg-accent-soft',
@@ -36,7 +36,7 @@ function countPlayerStats(events: MatchEvent[], membershipId: string) {
     },
     {
       name: 'assists',
-      icon: 'navigate-outline',
+      icon: assistIcon,
       count: events.filter(({ assistId }) => assistId === membershipId).length,
     },
     {

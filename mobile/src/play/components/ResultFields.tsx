@@ -2,11 +2,12 @@ import { calculateScore, requireTeam, type EventDetails } from '@fullside/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Button, Row, Rows, Stepper, Text } from '../../components/ui';
+import { Button, Rows, Stepper, Text } from '../../components/ui';
 import { createBlankEvent, removeGoal, upsertEvent } from '../result-form';
 import { EventRow } from './EventRow';
 import { EventSheet } from './EventSheet';
 import type { FixtureProps } from './props';
+import { TeamName } from './TeamName';
 
 type EventsFieldProps = FixtureProps & {
   events: EventDetails[];
@@ -24,29 +25,25 @@ export function ScoreSteppers({ matchday, fixture, events, onChange }: EventsFie
     { team: requireTeam(matchday, fixture.awayTeamId), score: awayScore },
   ];
   return (
-    <Rows>
+    <View className="flex-row gap-3 border-b border-line pb-5">
       {sides.map(({ team, score }) => (
-        <Row
-          key={team.id}
-          title={team.name}
-          leading={<Bib color={team.color} size={28} />}
-          trailing={
-            <Stepper
-              label={t('play.games.goalsOf', { team: team.name })}
-              value={score}
-              range={scoreRange}
-              onChange={(value) =>
-                onChange(
-                  value > score
-                    ? [...events, createBlankEvent('goal', team.id)]
-                    : removeGoal(fixture, events, team.id),
-                )
-              }
-            />
-          }
-        />
+        <View key={team.id} className="flex-1 items-center gap-2">
+          <TeamName team={team} />
+          <Stepper
+            label={t('play.games.goalsOf', { team: team.name })}
+            value={score}
+            range={scoreRange}
+            onChange={(value) =>
+              onChange(
+                value > score
+                  ? [...events, createBlankEvent('goal', team.id)]
+                  : removeGoal(fixture, events, team.id),
+              )
+            }
+          />
+        </View>
       ))}
-    </Rows>
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { calculateScore, needsWinner } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { queryKeys } from '../../api';
 import { FormSheet, SegmentedField, useForm } from '../../components/form';
 import { Button, ErrorCallout, requestConfirmation } from '../../components/ui';
@@ -11,6 +12,9 @@ import { createResultBody, type ResultValues } from '../result-form';
 import type { FixtureProps } from './props';
 import { EventEditor, ScoreSteppers } from './ResultFields';
 
+// The sheet's top margin, title and footer.
+const sheetChromeHeight = 200;
+
 /** Enters or corrects one game. Nothing is sent until the form is saved. */
 export function ResultSheet({
   matchday,
@@ -18,6 +22,7 @@ export function ResultSheet({
   onClose,
 }: FixtureProps & { onClose: () => void }) {
   const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
   const queryClient = useQueryClient();
 
   function handleSaved(saved: Matchday) {
@@ -63,27 +68,30 @@ export function ResultSheet({
       submitLabel={t(fixture.state === 'live' ? 'play.games.saveAndEnd' : 'play.games.save')}
       onClose={onClose}
     >
-      <ScoreSteppers {...fieldProps} />
-      {needsWinner(matchday, { ...fixture, ...calculateScore(fixture, events) }) && (
-        <SegmentedField
-          form={form}
-          name="winnerTeamId"
-          label={t('play.winner.title')}
-          hint={t('play.winner.body')}
-          options={getTeamOptions(matchday, fixture)}
-        />
-      )}
-      <EventEditor {...fieldProps} />
-      <ErrorCallout error={deletion.error} />
-      {fixture.state !== 'pending' && (
-        <Button
-          compact
-          variant="danger"
-          label={t('play.games.clear')}
-          loading={deletion.isPending}
-          onPress={() => void confirmDeletion()}
-        />
-      )}
+      {/* At full height, a new goal's row does not move the steppers from under the thumb. */}
+      <View className="gap-4" style={{ minHeight: windowHeight - sheetChromeHeight }}>
+        <ScoreSteppers {...fieldProps} />
+        {needsWinner(matchday, { ...fixture, ...calculateScore(fixture, events) }) && (
+          <SegmentedField
+            form={form}
+            name="winnerTeamId"
+            label={t('play.winner.title')}
+            hint={t('play.winner.body')}
+            options={getTeamOptions(matchday, fixture)}
+          />
+        )}
+        <EventEditor {...fieldProps} />
+        <ErrorCallout error={deletion.error} />
+        {fixture.state !== 'pending' && (
+          <Button
+            compact
+            variant="danger"
+            label={t('play.games.clear')}
+            loading={deletion.isPending}
+            onPress={() => void confirmDeletion()}
+          />
+        )}
+      </View>
     </FormSheet>
   );
 }

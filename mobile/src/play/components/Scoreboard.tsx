@@ -6,35 +6,41 @@ import { View } from 'react-native';
 import { Bib, Card, Pop, Text } from '../../components/ui';
 import { formatScoreLabel } from '../format';
 import type { FixtureProps } from './props';
+import { TeamName } from './TeamName';
 
-function Side({ team }: { team: Team }) {
+function ScoredSide({ team, score }: { team: Team; score: number }) {
   return (
-    <View className="flex-1 items-center gap-1">
-      <Bib color={team.color} size={30} />
-      <Text variant="small" weight="bold" numberOfLines={2} className="text-center">
+    <View className="flex-1 items-center">
+      <TeamName team={team} />
+      <Pop trigger={score}>
+        <Text variant="score" color="accent" maxFontSizeMultiplier={1}>
+          {score}
+        </Text>
+      </Pop>
+    </View>
+  );
+}
+
+function PendingSide({ team }: { team: Team }) {
+  return (
+    <View className="flex-1 items-center gap-1 self-start pt-1">
+      <Bib color={team.color} size={40} />
+      <Text weight="bold" numberOfLines={2} className="text-center">
         {team.name}
       </Text>
     </View>
   );
 }
 
-function Score({ value }: { value: number }) {
-  return (
-    <Pop trigger={value}>
-      <Text variant="score" color="accent" maxFontSizeMultiplier={1}>
-        {value}
-      </Text>
-    </Pop>
-  );
-}
-
-/** Both teams around the score, with `children` under them. */
+/** Both teams and their scores, with `children` under them. */
 export function Scoreboard({
   matchday,
   fixture,
   children,
 }: FixtureProps & { children: ReactNode }) {
   const { t } = useTranslation();
+  const home = requireTeam(matchday, fixture.homeTeamId);
+  const away = requireTeam(matchday, fixture.awayTeamId);
   return (
     <Card flush>
       <View
@@ -42,21 +48,23 @@ export function Scoreboard({
         role="status"
         aria-live="polite"
         aria-label={formatScoreLabel(matchday, fixture)}
-        className="flex-row items-center gap-2 px-2 pt-3"
+        className="flex-row items-center px-3 pt-3"
       >
-        <Side team={requireTeam(matchday, fixture.homeTeamId)} />
         {fixture.state === 'pending' ? (
-          <Text variant="stat" color="muted">
-            {t('play.versus')}
-          </Text>
+          <>
+            <PendingSide team={home} />
+            <Text variant="stat" color="muted">
+              {t('play.versus')}
+            </Text>
+            <PendingSide team={away} />
+          </>
         ) : (
           <>
-            <Score value={fixture.homeScore} />
-            <View className="h-1 w-3.5 rounded-full bg-muted" />
-            <Score value={fixture.awayScore} />
+            <ScoredSide team={home} score={fixture.homeScore} />
+            <View className="mt-6 h-1 w-4 rounded-full bg-muted" />
+            <ScoredSide team={away} score={fixture.awayScore} />
           </>
         )}
-        <Side team={requireTeam(matchday, fixture.awayTeamId)} />
       </View>
       {children}
     </Card>

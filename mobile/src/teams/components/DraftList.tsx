@@ -31,7 +31,7 @@ export function DraftList({ matchday, ratings, teams, header, onMove }: DraftLis
       return (
         <View className="pt-3">
           <View className={`overflow-hidden ${corners}`}>
-            <TeamHeader team={item.team} />
+            <TeamHeader showsStrength team={item.team} />
           </View>
         </View>
       );

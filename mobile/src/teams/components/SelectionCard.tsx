@@ -16,6 +16,7 @@ export function SelectionCard({ matchday, draft }: { matchday: Matchday; draft: 
   const total = matchday.confirmed.length;
   const selectedIds = getSelectedPlayerIds(matchday, selection);
   const assignedIds = teams.flatMap(getTeamPlayerIds);
+  const playingCount = (draft.refusal ? selectedIds : assignedIds).length;
   const unassignedNames = matchday.players
     .filter(({ membershipId: id }) => selectedIds.includes(id) && !assignedIds.includes(id))
     .map(({ displayName }) => displayName);
@@ -46,7 +47,7 @@ export function SelectionCard({ matchday, draft }: { matchday: Matchday; draft: 
           <Row
             icon="people-outline"
             title={t('teams.attendance.title')}
-            subtitle={t('teams.attendance.summary', { count: selectedIds.length, total })}
+            subtitle={t('teams.attendance.summary', { count: playingCount, total })}
             onPress={() => setOpenSheet('attendance')}
           />
         )}

@@ -78,7 +78,7 @@ export function SquadSheet({ matchday, selection, onApply, onClose }: SelectionS
           <CheckRow
             key={id}
             title={name}
-            subtitle={t('teams.attendance.summary', {
+            subtitle={t('teams.squads.confirmed', {
               count: membershipIds.filter((membershipId) => confirmedIds.includes(membershipId))
                 .length,
               total: membershipIds.length,

@@ -19,7 +19,6 @@ export function StrengthCard({ title, teams }: { title: string; teams: DraftTeam
           {title}
         </Text>
         <Badge
-          icon="scale-outline"
           tint={gap <= maxBalancedGap ? 'good' : 'accent'}
           label={gap === 0 ? t('teams.even') : t('teams.gap', { value: gap })}
         />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bib, Text } from '../../components/ui';
 
-export function TeamHeader({ team }: { team: DraftTeam }) {
+export function TeamHeader({ team, showsStrength }: { team: DraftTeam; showsStrength?: boolean }) {
   const { t } = useTranslation();
   return (
     <View
@@ -17,6 +17,11 @@ export function TeamHeader({ team }: { team: DraftTeam }) {
       <Text variant="small" color="muted">
         {t('teams.players', { count: team.players.length })}
       </Text>
+      {showsStrength && (
+        <Text variant="bar" color="accent" aria-hidden>
+          {t('teams.rating', { value: team.strength })}
+        </Text>
+      )}
     </View>
   );
 }
