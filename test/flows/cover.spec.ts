@@ -68,7 +68,7 @@ test('a failed upload is retried without choosing the photo again', async ({ ser
   await auditScreen(page, 'cover-uploading');
 
   await (await firstUpload).abort();
-  await expect(getVisibleText(page, "The photo wasn't uploaded")).toBeVisible();
+  await expect(getVisibleText(page, "The photo wasn't sent")).toBeVisible();
   await auditScreen(page, 'cover-failed');
   await getButton(page.getByTestId('result-hero'), 'Retry').click();
 

@@ -3,4 +3,13 @@ export { HistoryTab } from './components/HistoryTab';
 export { NoResult } from './components/NoResult';
 export { ResultScreen } from './components/ResultScreen';
 export { Scrim } from './components/Scrim';
-export * from './format';
+export {
+  formatAdvancingTeam,
+  formatDayTotals,
+  formatMatchdayDate,
+  formatNames,
+  formatScoreLine,
+  formatStanding,
+  formatStandingCell,
+  standingColumns,
+} from './format';

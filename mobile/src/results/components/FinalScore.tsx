@@ -11,7 +11,12 @@ function TeamLabel({ game, side }: SideProps) {
   return (
     <View className="flex-1 items-center gap-0.5">
       <Bib color={color} size={34} />
-      <Text variant="small" weight="bold" numberOfLines={3} className="self-stretch text-center">
+      <Text
+        variant={name.length > 10 ? 'caption' : 'small'}
+        weight="bold"
+        numberOfLines={3}
+        className="self-stretch text-center"
+      >
         {name}
       </Text>
     </View>

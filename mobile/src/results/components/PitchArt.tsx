@@ -29,12 +29,12 @@ const netPath = [
 function Floodlight({ glowId }: { glowId: string }) {
   return (
     <>
-      <Path d="M36 62 70 250H290L64 56Z" fill={`url(#${glowId}-beam)`} />
-      <Rect x={48.5} y={62} width={3} height={horizonY - 62} fill={tones.dark.line} />
-      <Rect x={32} y={46} width={36} height={20} rx={4} fill={tones.dark.line} />
-      <Circle cx={50} cy={56} r={84} fill={`url(#${glowId})`} />
+      <Path d="M36 86 70 250H290L64 80Z" fill={`url(#${glowId}-beam)`} />
+      <Rect x={48.5} y={86} width={3} height={horizonY - 86} fill={tones.dark.line} />
+      <Rect x={32} y={70} width={36} height={20} rx={4} fill={tones.dark.line} />
+      <Circle cx={50} cy={80} r={84} fill={`url(#${glowId})`} />
       {[38, 46, 54, 62].flatMap((x) =>
-        [52, 60].map((y) => <Circle key={`${x},${y}`} cx={x} cy={y} r={3} fill={colors.white} />),
+        [76, 84].map((y) => <Circle key={`${x},${y}`} cx={x} cy={y} r={3} fill={colors.white} />),
       )}
     </>
   );

@@ -26,9 +26,9 @@ export function SpreadPlayers({ step: { rank, players }, isCrowded }: SpreadPlay
             <Avatar person={player} size={isShared && isCrowded ? 'medium' : 'large'} />
           </View>
           <Text
-            variant="caption"
+            variant={isShared || isCrowded ? 'caption' : 'small'}
             weight="bold"
-            numberOfLines={2}
+            numberOfLines={3}
             className="self-stretch text-center"
           >
             {isShared ? abbreviateName(player.displayName) : player.displayName}

@@ -34,7 +34,7 @@ export function ResultHero({ matchday, summary }: { matchday: Matchday; summary:
       </View>
       <View style={{ aspectRatio: 1.62 }} />
       <View className="gap-3 px-4 pb-4">
-        <Scrim opacities={[0, 0.66, 0.8, 0.9, 1]} style={{ top: -40 }} />
+        <Scrim opacities={[0, 0.7, 0.8, 0.9, 1]} style={{ top: -40 }} />
         <Outcome summary={summary} />
         <Text variant="caption" color="muted" numberOfLines={2} className="text-center">
           {details.filter(Boolean).join(' · ')}

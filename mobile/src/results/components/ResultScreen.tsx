@@ -5,15 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { queryKeys } from '../../api';
 import { AwardsSection } from '../../awards';
-import {
-  Badge,
-  Button,
-  EmptyState,
-  Entrance,
-  pagePadding,
-  QueryState,
-  Screen,
-} from '../../components/ui';
+import { Badge, Button, Entrance, pagePadding, QueryState, Screen } from '../../components/ui';
 import { useMatchday, type OptimisticMatchday } from '../../sync';
 import { HighlightsSection } from './HighlightsSection';
 import { LeadersSection } from './LeadersSection';

@@ -27,7 +27,7 @@ export function PostPoster({ matchday, summary, cover }: PosterProps) {
         <Wordmark height={14 * unit} />
       </View>
       <View style={[padding, { gap: 5 * unit }]}>
-        <Scrim opacities={[0, 0.66, 0.8, 0.9, 1]} style={{ top: -30 * unit }} />
+        <Scrim opacities={[0, 0.72, 0.82, 0.9, 1]} style={{ top: -30 * unit }} />
         <PosterOutcome summary={summary} compact />
         <PosterScorers summary={summary} compact />
       </View>

@@ -6,14 +6,21 @@ import { formatAdvancingTeam } from '../../results';
 import { truncateText } from '../truncate';
 import { PosterText, usePosterUnit } from './PosterText';
 
+const isLongName = (name: string) => name.length > 10;
+
 function PosterTeam({ game, side }: { game: GameSummary; side: GameSide }) {
   const unit = usePosterUnit();
   const { name, color } = game.teams[side];
   return (
     <View className="flex-1 items-center">
       <Bib color={color} size={32 * unit} />
-      <PosterText variant="body" centered numberOfLines={3} style={{ alignSelf: 'stretch' }}>
-        {truncateText(name, 22)}
+      <PosterText
+        variant={isLongName(name) ? 'caption' : 'body'}
+        centered
+        numberOfLines={3}
+        style={{ alignSelf: 'stretch' }}
+      >
+        {truncateText(name, 34)}
       </PosterText>
     </View>
   );
@@ -24,10 +31,11 @@ export function PosterScore({ game, compact }: { game: GameSummary; compact: boo
   const unit = usePosterUnit();
   const { homeScore, awayScore } = game.fixture;
   const hasTwoDigits = Math.max(homeScore, awayScore) > 9;
-  const variant = compact || hasTwoDigits ? 'compactScore' : 'score';
+  const hasLongName = isLongName(game.teams.home.name) || isLongName(game.teams.away.name);
+  const variant = compact || hasTwoDigits || hasLongName ? 'compactScore' : 'score';
   return (
     <View>
-      <PosterText variant="label" centered numberOfLines={1}>
+      <PosterText variant="label" centered>
         {formatAdvancingTeam(game) ?? t('results.fullTime')}
       </PosterText>
       <View className="flex-row items-center" style={{ gap: 8 * unit }}>

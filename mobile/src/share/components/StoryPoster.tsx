@@ -11,7 +11,7 @@ import { StoryHeader } from './StoryHeader';
 /** Returns how far the cover extends behind the outcome, in poster units. */
 function getCoverOverlap(photo: MeasuredPhoto | undefined, gameCount: number) {
   // In a landscape photo the players stand close to the bottom edge.
-  const isLandscape = photo !== undefined && photo.aspectRatio > 1;
+  const isLandscape = !photo || photo.aspectRatio > 1;
   if (gameCount > 1) return isLandscape ? 56 : 90;
   return isLandscape ? 84 : 120;
 }
@@ -23,13 +23,23 @@ export function StoryPoster({ matchday, summary, cover }: PosterProps) {
   return (
     <>
       <View className="flex-1">
-        <View className="absolute inset-x-0" style={{ bottom: -overlap * unit }}>
-          <CoverBackdrop {...cover} minAspectRatio={0.72} fadesAtTop />
+        <View className="absolute inset-x-0 top-0" style={{ bottom: -overlap * unit }}>
+          {/* Pushes a short cover down, and collapses so that a tall one starts at the top. */}
+          <View className="flex-1" />
+          <CoverBackdrop {...cover} minAspectRatio={0.7} fadesAtTop />
         </View>
         <StoryHeader matchday={matchday} />
       </View>
-      <View style={{ paddingBottom: 40 * unit, paddingHorizontal: 24 * unit, gap: 16 * unit }}>
-        <Scrim opacities={[0, 0.62, 0.7, 0.8, 0.95, 1, 1]} style={{ top: -40 * unit }} />
+      <View
+        className="justify-between"
+        style={{
+          minHeight: 240 * unit,
+          paddingBottom: 40 * unit,
+          paddingHorizontal: 24 * unit,
+          gap: 16 * unit,
+        }}
+      >
+        <Scrim opacities={[0, 0.66, 0.72, 0.8, 0.95, 1, 1]} style={{ top: -40 * unit }} />
         <PosterOutcome summary={summary} />
         <PosterScorers summary={summary} />
         <View className="items-center">
