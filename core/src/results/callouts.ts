@@ -3,9 +3,9 @@ import type { GameSummary } from './games';
 const hatTrickGoals = 3;
 const minComebackDeficit = 2;
 
-export type HatTrick = { game: GameSummary; playerId: string; goalCount: number };
-export type WinningGoal = { game: GameSummary; playerId: string; eventId: string; minute: number };
-export type Comeback = { game: GameSummary; teamName: string; deficit: number };
+type HatTrick = { game: GameSummary; playerId: string; goalCount: number };
+type WinningGoal = { game: GameSummary; playerId: string; eventId: string; minute: number };
+type Comeback = { game: GameSummary; teamName: string; deficit: number };
 
 export type ResultCallouts = {
   /** Most goals first. */

@@ -11,11 +11,15 @@ import { i18n } from '../i18n';
 export const abbreviateName = (name: string) =>
   name.replace(/^(\S+) (?:.* )?(\p{Lu})\S+$/u, '$1 $2.');
 
+const preventWrapping = (text: string) => text.replaceAll(' ', '\u00a0');
+
 /** Returns one person's full name, or up to `maxCount` abbreviated ones: "Ana R., Bruno F. +2". */
 export function formatNames(people: { displayName: string }[], maxCount: number) {
   const names = people
     .slice(0, maxCount)
-    .map(({ displayName }) => (people.length > 1 ? abbreviateName(displayName) : displayName))
+    .map(({ displayName }) =>
+      people.length > 1 ? preventWrapping(abbreviateName(displayName)) : displayName,
+    )
     .join(', ');
   const count = people.length - maxCount;
   return count > 0 ? i18n.t('results.moreNames', { names, count }) : names;

@@ -48,8 +48,8 @@ export function StackedPlayers({ step: { rank, players } }: { step: PodiumStep }
     <>
       <View className="mb-1 flex-row">
         {visiblePlayers.map((player) => (
-          <View key={player.membershipId} className={`-mx-2 ${getRingClass(rank)}`}>
-            <Avatar person={player} />
+          <View key={player.membershipId} className={`-mx-0.5 ${getRingClass(rank)}`}>
+            <Avatar person={player} size="small" />
           </View>
         ))}
       </View>
