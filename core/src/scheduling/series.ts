@@ -2,9 +2,9 @@ import { addCalendarDays, toMs, toWallTime, type Instant } from '../time';
 import { resolveWallTime } from './kickoff';
 
 /** `lastDate` is the date that the series gave its latest matchday, even if that one was moved. */
-export type WeeklySeries = { lastDate: string; wallTime: string; timeZone: string };
+type WeeklySeries = { lastDate: string; wallTime: string; timeZone: string };
 
-export type Occurrence = { date: string; startsAt: Date };
+type Occurrence = { date: string; startsAt: Date };
 
 const daysPerWeek = 7;
 const openingTime = '09:00';

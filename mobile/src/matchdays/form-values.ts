@@ -65,9 +65,11 @@ export function toMatchdayPatch(
   timeZone: string,
 ): MatchdayPatch {
   const { repeatsWeekly, appliesToSeries } = values;
+  const changes = getChangedDetails(values, initial, timeZone);
   return {
-    ...getChangedDetails(values, initial, timeZone),
+    ...changes,
     repeatsWeekly: repeatsWeekly === initial.repeatsWeekly ? undefined : repeatsWeekly,
-    appliesToSeries,
+    // The switch is hidden, but keeps its value, once every change has been reverted.
+    appliesToSeries: appliesToSeries && Object.keys(changes).length > 0,
   };
 }
