@@ -2,7 +2,10 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './browser/chromium';
 
 export default defineConfig({
-  testDir: 'flows',
+  projects: [
+    { name: 'flows', testDir: 'flows' },
+    { name: 'release', testDir: 'release' },
+  ],
   fullyParallel: true,
   workers: 2,
   timeout: 240_000,

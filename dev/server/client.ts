@@ -4,6 +4,8 @@ import type { Inbox } from './stand-ins/inbox';
 
 type Headers = Record<string, string>;
 
+type ResponseListener = (timing: { method: string; path: string; durationMs: number }) => void;
+
 /** One request. The reply's body is parsed if it is JSON, and bytes otherwise. */
 export async function sendRequest<Body>(
   url: string,
@@ -31,7 +33,7 @@ export function createPhotoForm(bytes: Uint8Array) {
 }
 
 /** Calls the API as one user, and refreshes the token when the clock has moved past it. */
-export function createClient(serverUrl: string, session: Session) {
+export function createClient(serverUrl: string, session: Session, onResponse?: ResponseListener) {
   /** Returns the status and the body, whatever they are. */
   async function request<Body>(method: string, path: string, body?: unknown, headers?: Headers) {
     const send = () =>
@@ -49,7 +51,9 @@ export function createClient(serverUrl: string, session: Session) {
   const createMethod =
     (method: string) =>
     async <Body>(path: string, body?: unknown) => {
+      const startTime = performance.now();
       const reply = await request<Body>(method, path, body);
+      onResponse?.({ method, path, durationMs: performance.now() - startTime });
       if (reply.status !== 200)
         throw new Error(`${method} ${path}: ${reply.status} ${JSON.stringify(reply.body)}`);
       return reply.body;

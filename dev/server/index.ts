@@ -2,9 +2,9 @@ export { sendRequest, createClient, createPhotoForm, signUp, type Client } from 
 export { dropDatabase, ensureDatabase } from './database';
 export { startLocalServer } from './local-server';
 export { createMovableClock } from './stand-ins/clock';
-export { startInbox } from './stand-ins/inbox';
+export { startInbox, type Inbox } from './stand-ins/inbox';
 export { renderCoverPhoto } from './seed/cover-photo';
-export { scheduleMatchday, sendRsvps } from './seed/matchdays';
-export { createSeedGroup, purchasePro, type SeedGroup } from './seed/players';
+export { castVotes, playMatchday, scheduleMatchday, sendRsvps } from './seed/matchdays';
+export { createSeedGroup, purchasePro, type SeedTarget } from './seed/players';
 export { seedSampleGroup } from './seed/sample-group';
 export { getKickoff, playSeason } from './seed/season';

@@ -1,4 +1,4 @@
-import { createServer, createSmtpMail, type Clock, type Settings } from '@fullside/server';
+import { createServer, createSmtpMail, sweep, type Clock, type Settings } from '@fullside/server';
 import { createLocalPush, type SentPush } from './stand-ins/push';
 import { createLocalStore } from './stand-ins/store';
 
@@ -24,5 +24,11 @@ export async function startLocalServer(options: LocalServerOptions) {
   push.mount(app);
   store.mount(app);
   const url = await app.listen({ port, host });
-  return { app, url, pushes: push.sent, close: () => app.close().finally(mail.close) };
+  return {
+    app,
+    url,
+    pushes: push.sent,
+    runSweep: () => sweep(app.context),
+    close: () => app.close().finally(mail.close),
+  };
 }

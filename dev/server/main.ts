@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { sweep } from '@fullside/server';
 import { startControlPage } from './control-page';
 import { startLocalServer } from './local-server';
 import { prepareDevDatabase } from './seed';
@@ -42,7 +41,7 @@ async function runDevEnvironment() {
     port: Number(INBOX_PORT),
     inbox,
     clock,
-    onClockChange: () => sweep(server.app.context),
+    onClockChange: server.runSweep,
   });
 
   console.log(`

@@ -12,3 +12,4 @@ export * from './test-server';
 export * from './tournaments';
 export * from './results';
 export * from './played-sheet';
+export * from './production-server';

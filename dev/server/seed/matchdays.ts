@@ -33,7 +33,7 @@ export function scheduleMatchday(
 
 /** Sends an RSVP for each of `players`, a few minutes apart. */
 export async function sendRsvps(
-  target: SeedTarget,
+  target: Pick<SeedTarget, 'clock'>,
   group: SeedGroup,
   matchdayId: string,
   players: SeedPlayer[],
@@ -67,7 +67,7 @@ function createEvents(
 
 /** Locks the teams, plays every fixture and finishes the matchday. Moves the clock along. */
 export async function playMatchday(
-  { clock }: SeedTarget,
+  { clock }: Pick<SeedTarget, 'clock'>,
   group: SeedGroup,
   matchdayId: string,
   random: Random,
