@@ -19,6 +19,12 @@ const app = await createServer(
 );
 await app.listen({ port: env.PORT, host: env.HOST });
 
+async function shutDown(signal: string) {
+  app.log.info(`Shutting down on ${signal}`);
+  await app.close();
+  mail.close();
+}
+
 for (const signal of ['SIGINT', 'SIGTERM']) {
-  process.once(signal, () => void app.close().finally(mail.close));
+  process.once(signal, () => void shutDown(signal));
 }
