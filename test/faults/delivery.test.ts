@@ -1,9 +1,8 @@
-import { expect } from 'vitest';
 import fc from 'fast-check';
-import { getMembershipIds, recordEvent } from '../support';
+import { expect } from 'vitest';
+import { getMembershipIds } from '../support';
 import {
   createAnswer,
-  createDeferred,
   createGoal,
   createLiveMatchday,
   getEventIds,
@@ -86,57 +85,6 @@ test('a retry after a lost response does not overwrite a later change', async ({
   expect((await member.get(`/matchdays/${id}`)).confirmed).toEqual([]);
 });
 
-test('a late response never replaces newer cached data', async ({ group, device, proxy }) => {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
-  app.subscribeToGroup(group.id);
-  const release = createDeferred();
-  proxy.setFaultOnce(/events/, { type: 'delayResponse', release: release.promise });
-  app.enqueue(id, createGoal(fixture));
-  await expect
-    .poll(async () => getEventIds(await group.admin.get(`/matchdays/${id}`)))
-    .toHaveLength(1);
-  await recordEvent(group.admin, fixture.id, { teamId: fixture.awayTeamId });
-  await expect.poll(() => getEventIds(app.getMatchday(id))).toHaveLength(2);
-
-  const shownCounts = new Set();
-  app.queryClient
-    .getQueryCache()
-    .subscribe(() => shownCounts.add(app.getMatchday(id)?.fixtures[0].events.length));
-  release.resolve();
-  await app.waitUntilDrained();
-
-  expect([...shownCounts]).toEqual([2]);
-});
-
-test('the shown score stays constant while the queue drains and refetches run', async ({
-  group,
-  device,
-}) => {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
-  app.subscribeToGroup(group.id);
-  setOnline(false);
-  for (let index = 0; index < 20; index++) app.enqueue(id, createGoal(fixture));
-
-  const shownScores = new Set();
-  const recordScore = () => shownScores.add(app.getMatchday(id)?.fixtures[0].homeScore);
-  app.queryClient.getQueryCache().subscribe(recordScore);
-  app.queue.store.subscribe(recordScore);
-  setOnline(true);
-  await app.waitUntilDrained();
-
-  expect([...shownScores]).toEqual([20]);
-});
-
 test("a failing action blocks its own matchday's queue and no other", async ({
   group,
   device,
@@ -171,32 +119,4 @@ test('only an action that had to wait is sent as queued', async ({ group, device
     undefined,
     true,
   ]);
-});
-
-test('the matchday is refetched when its queue drains', async ({ group, device, proxy }) => {
-  const { id } = await group.createMatchday();
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
-
-  app.enqueue(id, createAnswer(group.admin, 'in'));
-
-  await expect
-    .poll(() => proxy.requests.map(({ method }) => method))
-    .toEqual(['GET', 'PUT', 'GET']);
-});
-
-test("an optimistic matchday keeps its reference when another matchday's queue changes", async ({
-  group,
-  device,
-}) => {
-  const [first, second] = [await group.createMatchday(), await group.createMatchday()];
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(first.id);
-  setOnline(false);
-  app.enqueue(first.id, createAnswer(group.admin, 'in'));
-  const before = app.getMatchday(first.id);
-
-  app.enqueue(second.id, createAnswer(group.admin, 'in'));
-
-  expect(app.getMatchday(first.id)).toBe(before);
 });

@@ -81,7 +81,6 @@ async function launchApp(userId: string) {
 
 export const test = base.extend({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const server = await startTestServer();
       await provide(server);

@@ -54,7 +54,7 @@ test('a whole game that finds the matchday finished can be added as a correction
   app.enqueue(id, goal);
   await finishMatchday(group.admin, id);
   setOnline(true);
-  await expect.poll(app.getRefusalCodes).toEqual(['fixture_done', 'not_found', 'not_found']);
+  await expect.poll(app.getRefusalCodes).toEqual(Array(3).fill('fixture_done'));
   expect(getRecovery(app.queue.getEntries())).toBe('addAsCorrection');
 
   await requeueEntries(app.queue, app.queue.getEntries());
@@ -97,7 +97,7 @@ test('teams that became stale while the admin was offline can be kept', async ({
   app.enqueue(id, { type: 'start', body: { fixtureIds: [randomUUID()] } });
   await group.members[0].put(`/matchdays/${id}/rsvp`, { status: 'out' });
   setOnline(true);
-  await expect.poll(app.getRefusalCodes).toEqual(['teams_stale', 'teams_not_locked']);
+  await expect.poll(app.getRefusalCodes).toEqual(['teams_stale', 'teams_stale']);
 
   await requeueEntries(app.queue, app.queue.getEntries());
   await app.waitUntilDrained();

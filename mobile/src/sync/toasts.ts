@@ -7,7 +7,11 @@ import type { AccountListeners } from './account-data';
 export const toastListeners: AccountListeners = {
   onRefusal(error, action, matchday) {
     if (error.code !== 'spots_full' || action.type !== 'answer') {
-      const body = getErrorMessage(error);
+      // The server's text says to build again, which would strand the games played offline.
+      const body =
+        error.code === 'teams_stale'
+          ? i18n.t('sync.recovery.keepTeams.toast')
+          : getErrorMessage(error);
       showToast(i18n.t('sync.notSentTitle'), { body, tint: 'bad', icon: 'alert-circle-outline' });
       return;
     }

@@ -25,6 +25,7 @@ export const sync = {
     },
     keepTeams: {
       label: 'Keep these teams',
+      toast: 'The confirmed list changed after you built the teams. Tap Review to keep them.',
       body: "The confirmed list changed after you built the teams. Keep them if they're the ones that played, or discard them and build again.",
     },
   },
@@ -51,6 +52,7 @@ export const sync = {
     assistedGoal: 'Goal by {{name}}, assist by {{assist}}',
     own_goal: 'Own goal by {{name}}',
     tackle: 'Tackle by {{name}}',
+    edit: 'Changed to: {{event}}',
     undo: 'Undo: {{event}}',
     undoUnknown: 'Event undone',
     finish: 'Matchday finished',

@@ -6,7 +6,7 @@ import { FlatList } from 'react-native';
 import { useNow } from '../../api';
 import { Button, EmptyState, pagePadding, QueryState, Screen, ShowMore } from '../../components/ui';
 import { useIsOnline } from '../../sync';
-import { useInbox, useMarkRead } from '../hooks';
+import { useInbox, useMarkRead, useNotificationPermission } from '../hooks';
 import { NoticeCard } from './NoticeCard';
 import { PermissionCallout } from './PermissionCallout';
 
@@ -49,6 +49,7 @@ function EmptyInbox() {
 function NoticeList({ notices, footer }: { notices: Notice[]; footer: ReactElement }) {
   const newIds = useNewNoticeIds(notices);
   const now = useNow(60_000);
+  const { permission } = useNotificationPermission();
   return (
     <FlatList
       data={notices}
@@ -57,7 +58,7 @@ function NoticeList({ notices, footer }: { notices: Notice[]; footer: ReactEleme
         <NoticeCard notice={item} isNew={newIds.includes(item.id)} now={now} />
       )}
       contentContainerStyle={{ ...pagePadding, gap: 12 }}
-      ListHeaderComponent={PermissionCallout}
+      ListHeaderComponent={permission && permission !== 'granted' ? PermissionCallout : null}
       ListEmptyComponent={EmptyInbox}
       ListFooterComponent={footer}
     />

@@ -6,7 +6,6 @@ import { useNotificationPermission } from '../hooks';
 export function PermissionCallout() {
   const { t } = useTranslation();
   const { permission, requestPermission } = useNotificationPermission();
-  if (!permission || permission === 'granted') return null;
   return (
     <Callout
       icon="notifications-off-outline"

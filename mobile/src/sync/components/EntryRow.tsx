@@ -1,6 +1,7 @@
 import { formatInZone } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
-import { IconButton, Row, type IconName } from '../../components/ui';
+import { View } from 'react-native';
+import { Icon, IconButton, Text, type IconName } from '../../components/ui';
 import type { MatchdayAction } from '../queue/actions';
 import type { QueuedAction } from '../queue/entry';
 
@@ -29,20 +30,23 @@ export function EntryRow({ entry, description, timeZone, reason, onDiscard }: En
   const { t } = useTranslation();
   const time = formatInZone(entry.at, timeZone, 'EEE HH:mm');
   return (
-    <Row
-      testID="queue-entry"
-      icon={iconsByActionType[entry.action.type]}
-      title={description}
-      subtitle={reason ? `${time} · ${reason}` : time}
-      trailing={
-        onDiscard && (
-          <IconButton
-            icon="trash-outline"
-            label={t('sync.discardOne', { description })}
-            onPress={onDiscard}
-          />
-        )
-      }
-    />
+    <View testID="queue-entry" className="min-h-14 flex-row items-center gap-3 py-2 pl-4 pr-2">
+      <Icon name={iconsByActionType[entry.action.type]} color="accent" />
+      <View className="flex-1">
+        <Text variant="small" weight="semibold">
+          {description}
+        </Text>
+        <Text variant="caption" color="muted">
+          {reason ? `${time} · ${reason}` : time}
+        </Text>
+      </View>
+      {onDiscard && (
+        <IconButton
+          icon="trash-outline"
+          label={t('sync.discardOne', { description })}
+          onPress={onDiscard}
+        />
+      )}
+    </View>
   );
 }

@@ -63,8 +63,13 @@ export function createActionDescriber(matchday: Matchday | undefined, actions: M
         const fixture = fixtures.find(({ id }) => id === action.fixtureId);
         return appendSides(i18n.t(`sync.actions.${action.type}`), fixture);
       }
-      case 'putEvent':
-        return describeEvent(action.body);
+      case 'putEvent': {
+        const event = describeEvent(action.body);
+        const firstPut = actions.find(
+          (other) => other.type === 'putEvent' && other.eventId === action.eventId,
+        );
+        return firstPut === action ? event : i18n.t('sync.actions.edit', { event });
+      }
       case 'deleteEvent': {
         const event = events.find(({ id }) => id === action.eventId);
         return event

@@ -3,6 +3,7 @@ import { getErrorMessage, type ApiError } from '../../api';
 import { getBackoffMs } from '../backoff';
 import type { QueuedAction } from './entry';
 import type { Queue } from './queue';
+import { findRootRefusal } from './recovery';
 import { sendEntry } from './send-entry';
 
 type SenderOptions = {
@@ -10,7 +11,7 @@ type SenderOptions = {
   queue: Queue;
   queryClient: QueryClient;
   saveCache: () => Promise<void>;
-  /** Called for a refused entry and for `spots_full`. */
+  /** Called for `spots_full`, and for a refusal that no earlier one caused. */
   onRefusal: (error: ApiError, entry: QueuedAction) => void;
   /** Called when the matchday of `lastEntry` has no pending entry left. */
   onDrained: (lastEntry: QueuedAction) => void;
@@ -23,6 +24,13 @@ export function startSender(options: SenderOptions) {
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
   let isStopped = false;
 
+  async function markRefused(entry: QueuedAction, error: ApiError) {
+    const rootRefusal = findRootRefusal(queue.getEntries(), entry, error.code);
+    const refusal = rootRefusal ?? { code: error.code, message: getErrorMessage(error) };
+    await queue.update([entry.id], (stored) => ({ ...stored, refusal }));
+    if (!rootRefusal) onRefusal(error, entry);
+  }
+
   async function processEntry(entry: QueuedAction) {
     await queue.update([entry.id], (stored) => ({
       ...stored,
@@ -32,14 +40,13 @@ export function startSender(options: SenderOptions) {
     if (isStopped) return;
 
     if (result.status === 'refused') {
-      const refusal = { code: result.error.code, message: getErrorMessage(result.error) };
-      await queue.update([entry.id], (stored) => ({ ...stored, refusal }));
+      await markRefused(entry, result.error);
     } else {
       // If the app is killed after the removal, the stored cache must already show the action.
       await saveCache();
       await queue.remove([entry.id]);
     }
-    if (result.status !== 'committed') onRefusal(result.error, entry);
+    if (result.status === 'waitlisted') onRefusal(result.error, entry);
     if (queue.getPending(entry.matchdayId).length === 0) onDrained(entry);
   }
 
