@@ -21,7 +21,7 @@ function GameTeam({ game, side }: { game: GameSummary; side: GameSide }) {
         weight={game.winnerSide === side ? 'bold' : 'regular'}
         color={hasLost ? 'muted' : 'ink'}
         numberOfLines={2}
-        className={`flex-1 ${side === 'home' ? 'text-right' : 'text-left'}`}
+        className={`min-w-0 flex-1 ${side === 'home' ? 'text-right' : 'text-left'}`}
       >
         {name}
       </Text>

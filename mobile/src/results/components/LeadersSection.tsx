@@ -32,7 +32,7 @@ function LeaderTile({ stat, step, onPress }: LeaderTileProps) {
         <Text variant="stat" color="accent">
           {step.count}
         </Text>
-        <Text variant="small" weight="bold" numberOfLines={3} className="flex-1">
+        <Text variant="small" weight="bold" numberOfLines={3} className="min-w-0 flex-1">
           {formatNames(step.players, 2)}
         </Text>
       </View>

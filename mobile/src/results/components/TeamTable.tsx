@@ -48,7 +48,7 @@ export function TeamTable({ summary }: { summary: ResultSummary }) {
               {standing.rank}
             </Text>
             <Bib color={standing.team.color} size={22} />
-            <Text weight="bold" color={color} numberOfLines={2} className="ml-1.5 flex-1">
+            <Text weight="bold" color={color} numberOfLines={2} className="ml-1.5 min-w-0 flex-1">
               {standing.team.name}
             </Text>
             {standingColumns.map((column) => (
