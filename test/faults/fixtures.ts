@@ -45,6 +45,14 @@ export async function createLiveMatchday(group) {
   return startFixture(group.admin, fixtures[0].id);
 }
 
+/** Returns the admin's app, showing a matchday whose `fixture` is live. */
+export async function showLiveGame(group, device) {
+  const { id, fixtures } = await createLiveMatchday(group);
+  const app = await device.signIn(group.admin);
+  await app.observeMatchday(id);
+  return { app, id, fixture: fixtures[0] };
+}
+
 async function launchApp(userId: string) {
   const listeners = { onRefusal: vi.fn(), onStorageError: vi.fn() };
   const account = await openAccountData(userId, listeners);

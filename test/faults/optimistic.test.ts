@@ -4,19 +4,14 @@ import {
   createAnswer,
   createDeferred,
   createGoal,
-  createLiveMatchday,
   getEventIds,
   setOnline,
+  showLiveGame,
   test,
 } from './fixtures';
 
 test('a late response never replaces newer cached data', async ({ group, device, proxy }) => {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
+  const { app, id, fixture } = await showLiveGame(group, device);
   app.subscribeToGroup(group.id);
   const release = createDeferred();
   proxy.setFaultOnce(/events/, { type: 'delayResponse', release: release.promise });
@@ -41,12 +36,7 @@ test('the shown score stays constant while the queue drains and refetches run', 
   group,
   device,
 }) => {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
+  const { app, id, fixture } = await showLiveGame(group, device);
   app.subscribeToGroup(group.id);
   setOnline(false);
   for (let index = 0; index < 20; index++) app.enqueue(id, createGoal(fixture));

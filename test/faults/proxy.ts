@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-export type ProxiedRequest = { method: string; path: string; token?: string; body: string };
+type ProxiedRequest = { method: string; path: string; token?: string; body: string };
 
 export type Fault =
   /** Closes the connection without forwarding the request. */

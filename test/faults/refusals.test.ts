@@ -4,6 +4,7 @@ import {
   createLiveMatchday,
   getEventIds,
   setOnline,
+  showLiveGame,
   test,
 } from './fixtures';
 import { randomUUID } from 'node:crypto';
@@ -35,12 +36,7 @@ test('a whole game that finds the matchday finished can be added as a correction
   group,
   device,
 }) => {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
+  const { app, id, fixture } = await showLiveGame(group, device);
   const nextFixture = {
     id: randomUUID(),
     homeTeamId: fixture.homeTeamId,
@@ -67,12 +63,7 @@ test("an offline correction of the admin's own finished game is accepted", async
   group,
   device,
 }) => {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
+  const { app, id, fixture } = await showLiveGame(group, device);
   const goal = createGoal(fixture);
   setOnline(false);
   app.enqueue(id, { type: 'finishFixture', fixtureId: fixture.id });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished } from 'vitest';
 import { openSocket, startServerProcess } from '../support';
-import { createGoal, createLiveMatchday, getEventIds, test } from './fixtures';
+import { createGoal, getEventIds, showLiveGame, test } from './fixtures';
 
 const applicationName = 'second_process';
 
@@ -33,14 +33,9 @@ async function interruptWrite(server, startWrite, injectFault) {
 
 /** Returns an app on the second process with five acknowledged goals, and five more to send. */
 async function recordFirstGoals({ group, device, proxy }, secondProcess) {
-  const {
-    id,
-    fixtures: [fixture],
-  } = await createLiveMatchday(group);
-  const goals = Array.from({ length: 10 }, () => createGoal(fixture));
   proxy.setTarget(secondProcess.url);
-  const app = await device.signIn(group.admin);
-  await app.observeMatchday(id);
+  const { app, id, fixture } = await showLiveGame(group, device);
+  const goals = Array.from({ length: 10 }, () => createGoal(fixture));
   app.subscribeToGroup(group.id);
   for (const goal of goals.slice(0, 5)) app.enqueue(id, goal);
   await app.waitUntilDrained();

@@ -32,7 +32,8 @@ test('a refused RSVP is listed with its reason until it is discarded', async ({
   await lockTeams(group.admin, id);
   await goOnline(page);
 
-  await reviewStrip(page, '1 not sent');
+  await page.getByRole('alert').filter({ hasText: 'Not sent' }).click();
+  await expect(page).toHaveURL('/not-sent');
   await page.reload();
 
   await expect(page.getByTestId('queue-entry')).toContainText('Elena: In');

@@ -13,6 +13,6 @@ export const createQueryClient = () =>
         retry: (failures, error) => failures < 2 && error instanceof ApiError && error.isTransient,
       },
       // What doesn't go through the queue fails at once when offline, and says so.
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });

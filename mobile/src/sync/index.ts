@@ -6,7 +6,6 @@ export { SyncStrip } from './components/SyncStrip';
 export { useIsOnline } from './connectivity';
 export { watchConnection } from './device-events';
 export { useClearAccount, useEnqueue, useMatchday, useQueuedActions } from './hooks';
-export type { MatchdayAction } from './queue/actions';
 export type { OptimisticMatchday } from './queue/optimistic';
 export { subscribeToSocketMessages } from './realtime/subscription';
 export { registerServiceWorker } from './service-worker';

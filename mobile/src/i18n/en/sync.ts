@@ -25,7 +25,7 @@ export const sync = {
     },
     keepTeams: {
       label: 'Keep these teams',
-      toast: 'The confirmed list changed after you built the teams. Tap Review to keep them.',
+      toast: 'The confirmed list changed after you built the teams. Tap to review.',
       body: "The confirmed list changed after you built the teams. Keep them if they're the ones that played, or discard them and build again.",
     },
   },

@@ -1,10 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
 import { useIsOnline } from '../connectivity';
 import { useQueueState } from '../hooks';
 import { isStuck } from '../queue/entry';
+import { subscribeToRefusalTaps } from '../toasts';
 
 /** Shows on every page that the app is offline, and how many actions are waiting or refused. */
 export function SyncStrip() {
@@ -18,6 +20,14 @@ export function SyncStrip() {
   const hasStuckEntry = entries.some(isStuck);
   const offlineLabel =
     pendingCount > 0 ? t('sync.offlineWaiting', { count: pendingCount }) : t('sync.offline');
+
+  useEffect(
+    () =>
+      subscribeToRefusalTaps(() => {
+        if (navigation.isFocused()) navigation.navigate('NotSent');
+      }),
+    [navigation],
+  );
 
   if ((notSentCount > 0 || hasStuckEntry) && route.name !== 'NotSent') {
     const labels = [
