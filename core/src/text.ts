@@ -1,8 +1,8 @@
 // Joiners (U+200C, U+200D) stay: Persian, Indic scripts and emoji need them.
 const invisible = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
-/** One line as the person meant it: no invisible characters, and single spaces. */
-export function tidyLine(text: string) {
+/** Removes invisible characters, collapses whitespace to single spaces, and trims. */
+export function normalizeLine(text: string) {
   return text
     .normalize('NFC')
     .replace(invisible, '')
@@ -10,12 +10,12 @@ export function tidyLine(text: string) {
     .trim();
 }
 
-/** Text reduced for searching, so that "sao paulo" finds "São_Paulo". */
-export function searchable(text: string) {
-  return tidyLine(text.replaceAll('_', ' '))
+/** Drops case and accents, so that "sao paulo" matches "São_Paulo". */
+export function toSearchKey(text: string) {
+  return normalizeLine(text.replaceAll('_', ' '))
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
 
-export const tidyEmail = (email: string) => tidyLine(email).toLowerCase();
+export const normalizeEmail = (email: string) => normalizeLine(email).toLowerCase();

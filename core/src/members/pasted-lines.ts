@@ -1,4 +1,4 @@
-import { tidyLine } from '../text';
+import { normalizeLine } from '../text';
 
 export type PastedLine = {
   /** The line without emoji and formatting marks. */
@@ -25,7 +25,7 @@ const contactDetail = /\S+@\S+\.\S+|\+?\(?\d[\d ()-]{7,}\d\)?/g;
 
 /** Returns the name in `cell`, or an empty string if it has no letters. */
 export function extractName(cell: string) {
-  const name = tidyLine(cell.replace(contactDetail, ' '))
+  const name = normalizeLine(cell.replace(contactDetail, ' '))
     .replace(/^["“'](.*)["”']$/, '$1')
     .replaceAll('""', '"')
     .replace(listMarker, '')
@@ -46,12 +46,12 @@ function parseLine(rawLine: string): PastedLine {
     .replace('🔟', '10.')
     .replace(keycapDigits, (digits) => `${digits.replace(/\D/g, '')}.`)
     .replace(emoji, ' ');
-  const text = tidyLine(line);
-  const tabCells = line.split('\t').map(tidyLine);
+  const text = normalizeLine(line);
+  const tabCells = line.split('\t').map(normalizeLine);
   const isTabSeparated = tabCells.length > 1;
   const isListItem = !isTabSeparated && listMarker.test(text);
   if (isTabSeparated) return { text, isListItem, isTabSeparated, cells: tabCells };
-  const cells = isListItem ? [text] : text.split(cellSeparator).map(tidyLine);
+  const cells = isListItem ? [text] : text.split(cellSeparator).map(normalizeLine);
   return { text, isListItem, isTabSeparated, cells };
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { tidyLine } from '../text';
+import { normalizeLine } from '../text';
 import { parsePastedNames } from './pasted-names';
 
 const getNewNames = (text) =>
@@ -77,7 +77,7 @@ test('returns only names that the server stores unchanged', () => {
   const anyText = fc.array(fc.string({ unit: 'grapheme' })).map((lines) => lines.join('\n'));
   fc.assert(
     fc.property(anyText, (text) =>
-      getNewNames(text).every((name) => name && tidyLine(name) === name),
+      getNewNames(text).every((name) => name && normalizeLine(name) === name),
     ),
     { seed: 1 },
   );

@@ -1,4 +1,4 @@
-import { standingOf, withoutRsvp } from '../spots';
+import { findRsvpEntry, removeRsvp } from '../spots';
 import { toMs } from '../time';
 import type { MatchdaySheet } from '../wire';
 
@@ -8,13 +8,13 @@ export function removeFromRoster(sheet: MatchdaySheet, membershipId: string): Ma
     ...team,
     players: team.players.filter((player) => player.membershipId !== membershipId),
   }));
-  return { ...withoutRsvp(sheet, membershipId), teams };
+  return { ...removeRsvp(sheet, membershipId), teams };
 }
 
 /** Frees the spot of a member who leaves the group. A team sheet past its kickoff is history. */
 export function releaseSpot(sheet: MatchdaySheet, membershipId: string, now: Date) {
-  const isConfirmed = standingOf(sheet, membershipId)?.status === 'in';
-  if (sheet.state === 'open' || !isConfirmed) return withoutRsvp(sheet, membershipId);
+  const isConfirmed = findRsvpEntry(sheet, membershipId)?.status === 'in';
+  if (sheet.state === 'open' || !isConfirmed) return removeRsvp(sheet, membershipId);
 
   const isUpcoming = sheet.state === 'locked' && toMs(now) < toMs(sheet.startsAt);
   return isUpcoming ? removeFromRoster(sheet, membershipId) : sheet;

@@ -1,10 +1,10 @@
-import { currencyDigits } from './units';
+import { getCurrencyDigits } from './units';
 
 // Constructing a NumberFormat is slow on Hermes, and a table formats many cells.
 const formatters = new Map<string, Intl.NumberFormat>();
 
 function getFormatter(currency: string) {
-  const digitCount = currencyDigits(currency);
+  const digitCount = getCurrencyDigits(currency);
   const formatter =
     formatters.get(currency) ??
     new Intl.NumberFormat('en', {

@@ -1,7 +1,7 @@
 import { limits } from '../limits';
 import { Refusal } from '../refusals/refusal';
-import { tidyLine } from '../text';
-import { currencyDigits } from './units';
+import { normalizeLine } from '../text';
+import { getCurrencyDigits } from './units';
 
 /** Digits, or digit groups with one kind of separator. Groups of two are India's "1,23,456". */
 const integerPattern = /^\d*$|^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
@@ -12,7 +12,7 @@ const toAsciiDigit = (digit: string) => String(digit.charCodeAt(0) % 16);
 /** Converts to ASCII digits and separators, and strips a leading or trailing currency sign. */
 function normalizeAmount(text: string, currency: string) {
   const currencySign = `(?:${currency}|[a-z]{0,2}[$£¥\u20a0-\u20c0])`;
-  return tidyLine(text.normalize('NFKC'))
+  return normalizeLine(text.normalize('NFKC'))
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, toAsciiDigit)
     .replace(/\u066b/g, '.')
     .replace(/[\u066c’]/g, "'")
@@ -39,7 +39,7 @@ function findDecimalSeparator(amount: string, digitCount: number) {
  * valid. Throws a `Refusal` that names the problem.
  */
 export function parseAmount(text: string, currency: string) {
-  const digitCount = currencyDigits(currency);
+  const digitCount = getCurrencyDigits(currency);
   const amount = normalizeAmount(text, currency);
   if (/^[-\u2212]/.test(amount)) throw new Refusal('amount_negative');
 

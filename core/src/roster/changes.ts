@@ -1,5 +1,5 @@
 import { Refusal } from '../refusals/refusal';
-import { findPlayer, newRsvp, standingOf, updateRsvp, withoutRsvp } from '../spots';
+import { findPlayer, createRsvp, findRsvpEntry, updateRsvp, removeRsvp } from '../spots';
 import type { MatchdaySheet, RosterChange } from '../wire';
 import { removeFromAllLineups, syncLiveLineup } from './lineups';
 import { findPlayerTeam, isRosterEditable } from './queries';
@@ -26,18 +26,22 @@ function setTeam(sheet: MatchdaySheet, membershipId: string, teamId: string | nu
   return syncLiveLineup({ ...sheet, teams }, membershipId);
 }
 
-function createRsvp(sheet: MatchdaySheet, membershipId: string, { actorId, now }: ChangeOrigin) {
+function createAdminRsvp(
+  sheet: MatchdaySheet,
+  membershipId: string,
+  { actorId, now }: ChangeOrigin,
+) {
   const answeredBy = actorId === membershipId ? null : actorId;
-  return newRsvp(sheet, { membershipId, answeredBy }, now);
+  return createRsvp(sheet, { membershipId, answeredBy }, now);
 }
 
 /** Confirms a player regardless of `spotLimit`. A waitlisted player keeps their own answer. */
 function confirmPlayer(sheet: MatchdaySheet, membershipId: string, origin: ChangeOrigin) {
-  const standing = standingOf(sheet, membershipId);
-  if (standing?.status === 'in') return sheet;
+  const entry = findRsvpEntry(sheet, membershipId);
+  if (entry?.status === 'in') return sheet;
   const rsvp =
-    standing?.status === 'waitlist' ? standing.rsvp : createRsvp(sheet, membershipId, origin);
-  return { ...withoutRsvp(sheet, membershipId), confirmed: [...sheet.confirmed, rsvp] };
+    entry?.status === 'waitlist' ? entry.rsvp : createAdminRsvp(sheet, membershipId, origin);
+  return { ...removeRsvp(sheet, membershipId), confirmed: [...sheet.confirmed, rsvp] };
 }
 
 function assignPlayer(
@@ -55,16 +59,16 @@ function assignPlayer(
 }
 
 function removePlayer(sheet: MatchdaySheet, membershipId: string, origin: ChangeOrigin) {
-  const standing = standingOf(sheet, membershipId);
-  if (standing?.status !== 'in') throw new Refusal('not_confirmed');
+  const entry = findRsvpEntry(sheet, membershipId);
+  if (entry?.status !== 'in') throw new Refusal('not_confirmed');
 
-  const rsvp = { ...createRsvp(sheet, membershipId, origin), noShow: standing.rsvp.noShow };
-  const declined = { ...withoutRsvp(sheet, membershipId), out: [...sheet.out, rsvp] };
+  const rsvp = { ...createAdminRsvp(sheet, membershipId, origin), noShow: entry.rsvp.noShow };
+  const declined = { ...removeRsvp(sheet, membershipId), out: [...sheet.out, rsvp] };
   return setTeam(declined, membershipId, null);
 }
 
 function setNoShow(sheet: MatchdaySheet, membershipId: string, noShow: boolean) {
-  if (standingOf(sheet, membershipId)?.status !== 'in') throw new Refusal('not_confirmed');
+  if (findRsvpEntry(sheet, membershipId)?.status !== 'in') throw new Refusal('not_confirmed');
   const marked = updateRsvp(sheet, membershipId, { noShow });
   return noShow ? removeFromAllLineups(marked, membershipId) : syncLiveLineup(marked, membershipId);
 }
@@ -101,7 +105,7 @@ export function applyRosterChange(
 /** Sets `cantCome` for a confirmed or waitlisted player, who keeps their team and position. */
 export function applyCantCome(sheet: MatchdaySheet, membershipId: string, cantCome: boolean) {
   requireEditableRoster(sheet);
-  const standing = standingOf(sheet, membershipId);
-  if (!standing || standing.status === 'out') throw new Refusal('not_confirmed');
+  const entry = findRsvpEntry(sheet, membershipId);
+  if (!entry || entry.status === 'out') throw new Refusal('not_confirmed');
   return updateRsvp(sheet, membershipId, { cantCome });
 }

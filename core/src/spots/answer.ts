@@ -1,7 +1,7 @@
 import { Refusal } from '../refusals/refusal';
 import type { MatchdaySheet, Rsvp } from '../wire';
 import { settleSpots } from './settle';
-import { findPlayer, standingOf, standingsOf } from './standing';
+import { findPlayer, findRsvpEntry, listRsvpEntries } from './selectors';
 
 export type Answer = {
   membershipId: string;
@@ -10,10 +10,7 @@ export type Answer = {
   answeredBy: string | null;
 };
 
-export function withoutRsvp<Sheet extends MatchdaySheet>(
-  sheet: Sheet,
-  membershipId: string,
-): Sheet {
+export function removeRsvp<Sheet extends MatchdaySheet>(sheet: Sheet, membershipId: string): Sheet {
   const others = (list: Rsvp[]) => list.filter((rsvp) => rsvp.membershipId !== membershipId);
   const { confirmed, waitlist, out } = sheet;
   return { ...sheet, confirmed: others(confirmed), waitlist: others(waitlist), out: others(out) };
@@ -31,12 +28,12 @@ export function updateRsvp(sheet: MatchdaySheet, membershipId: string, fields: P
   };
 }
 
-/** A fresh answer at the back of the line. */
-export function newRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, now: Date): Rsvp {
+/** An RSVP whose `answerOrder` follows that of every other RSVP on `sheet`. */
+export function createRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, now: Date): Rsvp {
   return {
     membershipId: answer.membershipId,
     respondedAt: now.toISOString(),
-    answerOrder: 1 + Math.max(0, ...standingsOf(sheet).map(({ rsvp }) => rsvp.answerOrder)),
+    answerOrder: 1 + Math.max(0, ...listRsvpEntries(sheet).map(({ rsvp }) => rsvp.answerOrder)),
     answeredBy: answer.answeredBy,
     checkedInAt: null,
     cantCome: false,
@@ -44,7 +41,7 @@ export function newRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, no
   };
 }
 
-/** An In joins the back of the waitlist, and settling seats it if a spot is its to take. */
+/** An In is appended to the waitlist, and `settleSpots` confirms it if it is eligible. */
 export function applyAnswer<Sheet extends MatchdaySheet>(
   sheet: Sheet,
   answer: Answer,
@@ -54,10 +51,10 @@ export function applyAnswer<Sheet extends MatchdaySheet>(
   if (sheet.state !== 'open') throw new Refusal('rsvp_closed');
 
   const settled = settleSpots(sheet, now);
-  const current = standingOf(settled, answer.membershipId)?.status;
+  const current = findRsvpEntry(settled, answer.membershipId)?.status;
   if (current && (current === 'out') === (answer.status === 'out')) return settled;
 
-  const rest = withoutRsvp(settled, answer.membershipId);
+  const rest = removeRsvp(settled, answer.membershipId);
   const list = answer.status === 'in' ? 'waitlist' : 'out';
-  return settleSpots({ ...rest, [list]: [...rest[list], newRsvp(settled, answer, now)] }, now);
+  return settleSpots({ ...rest, [list]: [...rest[list], createRsvp(settled, answer, now)] }, now);
 }

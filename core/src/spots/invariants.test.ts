@@ -3,7 +3,7 @@ import { addHours } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyMatchdayEdit } from '../scheduling';
-import { withoutRsvp } from './answer';
+import { removeRsvp } from './answer';
 import { settleSpots } from './settle';
 
 const playerId = fc.constantFrom(...'ABCDEFGH');
@@ -28,7 +28,7 @@ function applyCommand(sheet, { type, id, hours, isRegular, spotLimit }, now) {
     case 'out':
       return applyAnswers(sheet, type, [id], now);
     case 'remove':
-      return withoutRsvp(sheet, id);
+      return removeRsvp(sheet, id);
     case 'flag':
       return {
         ...sheet,

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { spotMoves } from '../vocabulary';
-import { Id, id, Instant, name, optionalBody, wholeNumber } from './fields';
+import { Id, id, Instant, name, optionalBody, integerInRange } from './fields';
 
 export const RsvpBody = z.object({
   status: z.enum(['in', 'out']),
   membershipId: id.optional().describe('For an admin who answers for someone else.'),
-  queued: z.boolean().optional().describe('Answered offline, so a full game is news: 409.'),
+  queued: z
+    .boolean()
+    .optional()
+    .describe('Sent from the offline queue: a full game answers 409 `spots_full`.'),
 });
 export type RsvpBody = z.infer<typeof RsvpBody>;
 
@@ -21,7 +24,7 @@ export type CantComeBody = z.infer<typeof CantComeBody>;
 
 export const NewGuest = z.object({
   name,
-  skill: wholeNumber(limits.skill).optional(),
+  skill: integerInRange(limits.skill).optional(),
   teamId: id.optional().describe('After lock: the team that the guest joins.'),
   replacesId: id.optional().describe('After lock: the player whom the guest replaces.'),
 });

@@ -9,16 +9,16 @@ import {
   optionalBody,
   optionalLine,
   pageOf,
-  wholeNumber,
+  integerInRange,
 } from './fields';
 import { Matchday } from './matchday';
 
 const MatchdayDetails = z.object({
   startsAt: instant,
   venue: line(limits.venueLength),
-  spotLimit: wholeNumber(limits.spotLimit),
-  teamCount: wholeNumber(limits.teamCount),
-  matchLengthMin: wholeNumber(limits.matchLengthMin),
+  spotLimit: integerInRange(limits.spotLimit),
+  teamCount: integerInRange(limits.teamCount),
+  matchLengthMin: integerInRange(limits.matchLengthMin),
 });
 export type MatchdayDetails = z.infer<typeof MatchdayDetails>;
 

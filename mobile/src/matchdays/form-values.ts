@@ -1,4 +1,4 @@
-import { fromWallTime, limits, parseKickoff, tidyLine, toWallTime } from '@fullside/core';
+import { fromWallTime, limits, parseKickoff, normalizeLine, toWallTime } from '@fullside/core';
 import type { Matchday, MatchdayDetails, MatchdayPatch, NewMatchday } from '@fullside/core/wire';
 import { object, string } from 'yup';
 import { requiredString, type Form } from '../components/form';
@@ -52,7 +52,7 @@ export function getChangedDetails(
   const changes: Partial<MatchdayDetails> = {};
   if (values.date !== initial.date || values.time !== initial.time)
     changes.startsAt = parseKickoff(values, timeZone).toISOString();
-  if (tidyLine(values.venue) !== initial.venue) changes.venue = values.venue;
+  if (normalizeLine(values.venue) !== initial.venue) changes.venue = values.venue;
   for (const field of ['spotLimit', 'teamCount', 'matchLengthMin'] as const) {
     if (values[field] !== initial[field]) changes[field] = values[field];
   }

@@ -2,7 +2,7 @@ import {
   getCreditedTeamId,
   getOpponentId,
   limits,
-  tidyLine,
+  normalizeLine,
   type EventDetails,
   type EventType,
   type FixtureSides,
@@ -21,7 +21,7 @@ export type EventValues = {
 
 /** Takes `12` and `12'`. Returns null for empty text, and NaN for anything else. */
 function parseMinute(text = '') {
-  const digits = tidyLine(text).replace(/\s*['’′]$/, '');
+  const digits = normalizeLine(text).replace(/\s*['’′]$/, '');
   if (digits === '') return null;
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }

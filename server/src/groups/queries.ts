@@ -4,9 +4,9 @@ import { sql, type InferResult } from 'kysely';
 import type { Context } from '../context';
 import type { Db } from '../db';
 import { buildBalanceSql } from '../finances';
-import { nextMatchdays } from '../matchdays';
+import { readNextMatchdays } from '../matchdays';
 import { buildMemberCountSql, buildPlanSql } from '../plan';
-import { seenBy } from '../sheet';
+import { toViewerMatchday } from '../sheet';
 
 const regularCountSql = sql<number>`(
   select count(*) from memberships where group_id = g.id and active and is_regular)`;
@@ -51,12 +51,12 @@ export async function listGroups(context: Context, userId: string): Promise<List
   const rows = await selectGroups(context.db, context.clock.now(), userId)
     .orderBy('g.name')
     .execute();
-  const sheets = await nextMatchdays(
+  const sheets = await readNextMatchdays(
     context,
     rows.map(({ id }) => id),
   );
   return rows.map(toGroup).map((group) => {
     const sheet = sheets.find(({ groupId }) => groupId === group.id);
-    return { ...group, nextMatchday: sheet ? seenBy(group.viewer, sheet) : null };
+    return { ...group, nextMatchday: sheet ? toViewerMatchday(group.viewer, sheet) : null };
   });
 }

@@ -1,4 +1,4 @@
 export { createMatchday } from './create';
-export { nextMatchdays } from './queries';
+export { readNextMatchdays } from './queries';
 export { createDueRecurringMatchdays } from './recurrence';
 export { matchdayRoutes } from './routes';

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { anyOf } from '../db';
 import { pageOfRows, type Member } from '../http';
-import { readSheets, seenBy } from '../sheet';
+import { readSheets, toViewerMatchday } from '../sheet';
 import { selectActiveSeries, type ActiveSeries } from './series';
 
 const pageSizes = { upcoming: 10, overdue: 2 };
@@ -41,7 +41,7 @@ async function findNextMatchdayIds({ db, clock }: Context, groupIds: string[]) {
 }
 
 /** For each group that has one: its live matchday, or else its earliest that is not overdue. */
-export async function nextMatchdays(context: Context, groupIds: string[]) {
+export async function readNextMatchdays(context: Context, groupIds: string[]) {
   return readSheets(context, await findNextMatchdayIds(context, groupIds));
 }
 
@@ -49,7 +49,7 @@ async function readPage(context: Context, member: Member, rows: { id: string }[]
   const { items, nextCursor } = pageOfRows(rows, size);
   const ids = items.map(({ id }) => id);
   const sheets = await readSheets(context, ids);
-  return { items: sheets.map((sheet) => seenBy(member, sheet)), nextCursor };
+  return { items: sheets.map((sheet) => toViewerMatchday(member, sheet)), nextCursor };
 }
 
 function summarizeSeries(series: ActiveSeries, now: Date): SeriesSummary {

@@ -10,7 +10,7 @@ import {
   Schedule,
 } from '@fullside/core/wire';
 import { write, type Routes } from '../http';
-import { readSheet, seenBy } from '../sheet';
+import { readSheet, toViewerMatchday } from '../sheet';
 import { createMatchday, openDraft } from './create';
 import { readMatchdayDefaults } from './defaults';
 import { cancelMatchday, editMatchday, stopRepeating } from './edit';
@@ -68,14 +68,14 @@ export const matchdayRoutes: Routes = (app) => {
     },
     ({ member, body }, reply) =>
       write(reply, async (change) =>
-        seenBy(member, await createMatchday(change, member.groupId, body)),
+        toViewerMatchday(member, await createMatchday(change, member.groupId, body)),
       ),
   );
 
   app.get(
     '/matchdays/:id',
     { config: { access: 'member' }, schema: { ...matchdaySchema, summary: 'A matchday' } },
-    async ({ member, params }) => seenBy(member, await readSheet(app.context, params.id)),
+    async ({ member, params }) => toViewerMatchday(member, await readSheet(app.context, params.id)),
   );
 
   app.patch(
@@ -86,7 +86,7 @@ export const matchdayRoutes: Routes = (app) => {
     },
     ({ member, params, body }, reply) =>
       write(reply, async (change) =>
-        seenBy(member, await editMatchday(change, member.groupId, params.id, body)),
+        toViewerMatchday(member, await editMatchday(change, member.groupId, params.id, body)),
       ),
   );
 
@@ -98,7 +98,7 @@ export const matchdayRoutes: Routes = (app) => {
     },
     ({ member, params }, reply) =>
       write(reply, async (change) =>
-        seenBy(member, await openDraft(change, member.groupId, params.id)),
+        toViewerMatchday(member, await openDraft(change, member.groupId, params.id)),
       ),
   );
 
@@ -110,7 +110,7 @@ export const matchdayRoutes: Routes = (app) => {
     },
     ({ member, params, body }, reply) =>
       write(reply, async (change) =>
-        seenBy(member, await cancelMatchday(change, member.groupId, params.id, body)),
+        toViewerMatchday(member, await cancelMatchday(change, member.groupId, params.id, body)),
       ),
   );
 
@@ -122,7 +122,7 @@ export const matchdayRoutes: Routes = (app) => {
     },
     ({ member, params }, reply) =>
       write(reply, async (change) =>
-        seenBy(member, await stopRepeating(change, member.groupId, params.id)),
+        toViewerMatchday(member, await stopRepeating(change, member.groupId, params.id)),
       ),
   );
 };

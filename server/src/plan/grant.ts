@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { tidyLine } from '@fullside/core';
+import { normalizeLine } from '@fullside/core';
 import { id } from '@fullside/core/wire';
 import { addHours } from 'date-fns/addHours';
 import type { Change, Db } from '../db';
@@ -17,7 +17,7 @@ function findGroup(db: Db, idOrInviteCode: string) {
 
 /** Adds `dayCount` days of Pro, starting when the group's current Pro ends, or now. */
 export async function grantPro(change: Change, idOrInviteCode: string, dayCount: number) {
-  const match = await findGroup(change.db, tidyLine(idOrInviteCode));
+  const match = await findGroup(change.db, normalizeLine(idOrInviteCode));
   if (!match) throw new Error(`No group has the id or invite code "${idOrInviteCode}".`);
 
   const group = await lockGroup(change, match.id);

@@ -12,7 +12,7 @@ import type { FixtureResultBody, StartMatchdayBody } from '@fullside/core/wire';
 import { announceVotingOpened } from '../awards';
 import type { Change } from '../db';
 import type { Member } from '../http';
-import { changeSheet, seenBy, type SheetRule } from '../sheet';
+import { changeSheet, toViewerMatchday, type SheetRule } from '../sheet';
 import { loadUndoneEventIds, recordUndoneEvents } from './undone-events';
 
 type ActionOf<Type> = Extract<PlayAction, { type: Type }>;
@@ -21,7 +21,7 @@ type ActionOf<Type> = Extract<PlayAction, { type: Type }>;
 async function changeGames(change: Change, member: Member, rule: SheetRule) {
   if (!member.matchdayId) throw new Refusal('not_found');
   const sheet = await changeSheet(change, member.matchdayId, rule);
-  return seenBy(member, sheet);
+  return toViewerMatchday(member, sheet);
 }
 
 export function performAction(change: Change, member: Member, action: PlayAction) {

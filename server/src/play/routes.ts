@@ -11,7 +11,7 @@ import {
   StartMatchdayBody,
 } from '@fullside/core/wire';
 import { write, type Routes } from '../http';
-import { readSheet, seenBy } from '../sheet';
+import { readSheet, toViewerMatchday } from '../sheet';
 import { finishMatchday, performAction, saveFixtureResult, startMatchday } from './actions';
 import { fixtureRoutes } from './fixture-routes';
 import { loadRatings } from './ratings';
@@ -36,14 +36,18 @@ export const playRoutes: Routes = (app) => {
     '/matchdays/:id/teams',
     defineAdminWrite('Build teams', IdParams, BuildTeamsBody),
     ({ member, params, body }, reply) =>
-      write(reply, async (change) => seenBy(member, await buildTeams(change, params.id, body))),
+      write(reply, async (change) =>
+        toViewerMatchday(member, await buildTeams(change, params.id, body)),
+      ),
   );
 
   app.post(
     '/matchdays/:id/lock',
     defineAdminWrite('Lock the teams', IdParams, LockBody),
     ({ member, params, body }, reply) =>
-      write(reply, async (change) => seenBy(member, await lockTeams(change, params.id, body))),
+      write(reply, async (change) =>
+        toViewerMatchday(member, await lockTeams(change, params.id, body)),
+      ),
   );
 
   app.post(

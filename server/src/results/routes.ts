@@ -2,7 +2,7 @@ import { toMatchdayResult } from '@fullside/core';
 import { HistoryPage, IdParams, Matchday, MatchdayResult, PageQuery } from '@fullside/core/wire';
 import { write, type Routes } from '../http';
 import { receivePhoto } from '../photos';
-import { readSheet, seenBy } from '../sheet';
+import { readSheet, toViewerMatchday } from '../sheet';
 import { setCover } from './cover';
 import { readHistory } from './history';
 
@@ -33,7 +33,7 @@ export const resultRoutes: Routes = (app) => {
     async (request, reply) => {
       const photo = await receivePhoto(request, 'cover');
       return write(reply, async (change) =>
-        seenBy(request.member, await setCover(change, request.params.id, photo)),
+        toViewerMatchday(request.member, await setCover(change, request.params.id, photo)),
       );
     },
   );
@@ -45,7 +45,9 @@ export const resultRoutes: Routes = (app) => {
       schema: { summary: 'Remove the cover photo', params: IdParams, response: { 200: Matchday } },
     },
     ({ member, params }, reply) =>
-      write(reply, async (change) => seenBy(member, await setCover(change, params.id, null))),
+      write(reply, async (change) =>
+        toViewerMatchday(member, await setCover(change, params.id, null)),
+      ),
   );
 
   app.get(

@@ -5,13 +5,13 @@ import {
   countFreeSpots,
   getDisplayName,
   Refusal,
-  standingOf,
+  findRsvpEntry,
 } from '@fullside/core';
 import type { CantComeBody, CheckInBody, RsvpBody } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { requireAdmin, type Member } from '../http';
 import { notifyAbout } from '../notices';
-import { changeSheet, seenBy } from '../sheet';
+import { changeSheet, toViewerMatchday } from '../sheet';
 
 /** The player that a request is about: the caller, or `membershipId` if the caller is an admin. */
 function resolvePlayerId(member: Member, membershipId = member.membershipId) {
@@ -26,11 +26,11 @@ export async function setRsvp(change: Change, member: Member, matchdayId: string
     applyAnswer(before, { membershipId, status: body.status, answeredBy }, change.now),
   );
 
-  const standing = standingOf(sheet, membershipId);
+  const entry = findRsvpEntry(sheet, membershipId);
   // Returned instead of thrown, so that the waitlist row is committed.
-  if (body.queued && standing?.status === 'waitlist' && countFreeSpots(sheet) === 0)
-    return new Refusal('spots_full', { position: standing.position });
-  return seenBy(member, sheet);
+  if (body.queued && entry?.status === 'waitlist' && countFreeSpots(sheet) === 0)
+    return new Refusal('spots_full', { position: entry.position });
+  return toViewerMatchday(member, sheet);
 }
 
 export async function setCheckIn(
@@ -43,7 +43,7 @@ export async function setCheckIn(
   const sheet = await changeSheet(change, matchdayId, (before) =>
     applyCheckIn(before, { membershipId, checkedIn: body.checkedIn }, change.now),
   );
-  return seenBy(member, sheet);
+  return toViewerMatchday(member, sheet);
 }
 
 export async function setCantCome(
@@ -55,8 +55,8 @@ export async function setCantCome(
   const { membershipId } = member;
   const sheet = await changeSheet(change, matchdayId, async (before) => {
     const after = applyCantCome(before, membershipId, cantCome);
-    const standing = standingOf(before, membershipId);
-    if (standing?.status === 'in' && standing.rsvp.cantCome !== cantCome) {
+    const entry = findRsvpEntry(before, membershipId);
+    if (entry?.status === 'in' && entry.rsvp.cantCome !== cantCome) {
       await notifyAbout(change, after, {
         kind: cantCome ? 'cant_come' : 'cant_come_withdrawn',
         to: 'admins',
@@ -65,5 +65,5 @@ export async function setCantCome(
     }
     return after;
   });
-  return seenBy(member, sheet);
+  return toViewerMatchday(member, sheet);
 }

@@ -2,7 +2,7 @@ import { applyGuestAddition, applyGuestRemoval, findPlayer, Refusal } from '@ful
 import type { NewGuest } from '@fullside/core/wire';
 import type { Change } from '../db';
 import type { Member } from '../http';
-import { changeSheet, seenBy } from '../sheet';
+import { changeSheet, toViewerMatchday } from '../sheet';
 
 export async function addGuest(change: Change, admin: Member, matchdayId: string, body: NewGuest) {
   const { db, now } = change;
@@ -17,7 +17,7 @@ export async function addGuest(change: Change, admin: Member, matchdayId: string
   const sheet = await changeSheet(change, matchdayId, (before) =>
     applyGuestAddition(before, guest.id, body, origin),
   );
-  return seenBy(admin, sheet);
+  return toViewerMatchday(admin, sheet);
 }
 
 /** Deactivates the membership instead of deleting it, since the log and events reference it. */
@@ -38,5 +38,5 @@ export async function removeGuest(
     );
     return applyGuestRemoval({ ...before, players }, guestId);
   });
-  return seenBy(admin, sheet);
+  return toViewerMatchday(admin, sheet);
 }

@@ -1,19 +1,19 @@
-import { applyRosterChange, findPlayerTeam, spotMovesBetween, standingOf } from '@fullside/core';
+import { applyRosterChange, findPlayerTeam, listSpotMoves, findRsvpEntry } from '@fullside/core';
 import type { MatchdaySheet, RosterChange } from '@fullside/core/wire';
 import type { Change } from '../db';
 import type { Member } from '../http';
 import { notifyAbout } from '../notices';
-import { changeSheet, seenBy } from '../sheet';
+import { changeSheet, toViewerMatchday } from '../sheet';
 
 /** `changeSheet` notifies those who come off the waitlist. This notifies the other players. */
 async function notifyAffectedPlayers(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
-  for (const { membershipId, kind } of spotMovesBetween(before, after)) {
+  for (const { membershipId, kind } of listSpotMoves(before, after)) {
     if (membershipId === change.actorId) continue;
     const to = [membershipId];
     const team = findPlayerTeam(after, membershipId);
     if (kind === 'in' && team)
       await notifyAbout(change, after, { kind: 'added_to_team', to, params: { team: team.name } });
-    if (kind === 'out' && !standingOf(before, membershipId)?.rsvp.cantCome)
+    if (kind === 'out' && !findRsvpEntry(before, membershipId)?.rsvp.cantCome)
       await notifyAbout(change, after, { kind: 'removed_from_game', to });
   }
 }
@@ -30,5 +30,5 @@ export async function changeRoster(
     await notifyAffectedPlayers(change, before, after);
     return after;
   });
-  return seenBy(admin, sheet);
+  return toViewerMatchday(admin, sheet);
 }

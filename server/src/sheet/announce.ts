@@ -1,4 +1,4 @@
-import { findPlayer, spotMovesBetween, type SpotMove } from '@fullside/core';
+import { findPlayer, listSpotMoves, type SpotMove } from '@fullside/core';
 import type { MatchdaySheet, SocketMessageType } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { notifyAbout } from '../notices';
@@ -38,8 +38,8 @@ export async function logMoves(
 }
 
 /** Tells those who gained or lost a spot. The admins pass it on to a player without an account. */
-export async function tellMoved(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
-  for (const { kind, membershipId } of spotMovesBetween(before, after)) {
+export async function notifySpotMoves(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
+  for (const { kind, membershipId } of listSpotMoves(before, after)) {
     const player = findPlayer(after, membershipId);
     if (!player || (kind !== 'promoted' && kind !== 'demoted')) continue;
     await notifyAbout(

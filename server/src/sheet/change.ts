@@ -1,8 +1,8 @@
-import { settleSpots, spotMovesBetween } from '@fullside/core';
+import { settleSpots, listSpotMoves } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import type { Change } from '../db';
-import { logMoves, publishDiffs, tellMoved } from './announce';
-import { loadSheets, onlySheet } from './load';
+import { logMoves, publishDiffs, notifySpotMoves } from './announce';
+import { loadSheets, requireFirstSheet } from './load';
 import { saveSheet } from './save';
 import { syncTournamentState } from './tournament-state';
 
@@ -16,16 +16,13 @@ export async function changeSheet(change: Change, id: string, rule: SheetRule = 
   const { db, now } = change;
   // FOR UPDATE would also block inserts of rows that only refer to the matchday.
   await db.selectFrom('matchdays').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-  const stored = onlySheet(await loadSheets(db, [id]));
+  const stored = requireFirstSheet(await loadSheets(db, [id]));
   const settled = settleSpots(stored, now);
   const after = settleSpots(await rule(settled), now);
 
   publishDiffs(change, after, await saveSheet(db, stored, after));
-  await logMoves(change, id, [
-    ...spotMovesBetween(stored, settled),
-    ...spotMovesBetween(settled, after),
-  ]);
-  await tellMoved(change, stored, after);
+  await logMoves(change, id, [...listSpotMoves(stored, settled), ...listSpotMoves(settled, after)]);
+  await notifySpotMoves(change, stored, after);
   return syncTournamentState(change, stored, after);
 }
 

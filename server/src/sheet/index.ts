@@ -1,3 +1,3 @@
 export { changeGroupSheets, changeSheet, lockGroup, type SheetRule } from './change';
 export { loadSheets } from './load';
-export { readSheet, readSheets, seenBy, settleDueSheets } from './read';
+export { readSheet, readSheets, toViewerMatchday, settleDueSheets } from './read';

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context';
 import { inChange } from '../db';
 import { changeSheet } from './change';
-import { loadSheets, onlySheet } from './load';
+import { loadSheets, requireFirstSheet } from './load';
 
 const settle = (context: Context, id: string) =>
   inChange(context, null, (change) => changeSheet(change, id));
@@ -22,9 +22,9 @@ export async function readSheets(context: Context, ids: readonly string[]) {
 }
 
 export const readSheet = (context: Context, id: string) =>
-  readSheets(context, [id]).then(onlySheet);
+  readSheets(context, [id]).then(requireFirstSheet);
 
-export function seenBy({ membershipId, role }: Viewer, sheet: MatchdaySheet): Matchday {
+export function toViewerMatchday({ membershipId, role }: Viewer, sheet: MatchdaySheet): Matchday {
   // The sums of several builds from the same players would reveal single ratings.
   const hidesStrength = role !== 'admin' && !hasLockedTeams(sheet);
   const teams = hidesStrength ? sheet.teams.map((team) => ({ ...team, strength: 0 })) : sheet.teams;

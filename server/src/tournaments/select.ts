@@ -2,14 +2,14 @@ import type { PairingGame } from '@fullside/core/wire';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db, Tables } from '../db';
-import { photoUrlSql } from '../photos';
+import { buildPhotoUrlSql } from '../photos';
 
 type Builder = ExpressionBuilder<Tables, 'tournaments'>;
 
 const playerColumns = [
   'p.id as membershipId',
   'p.displayName',
-  photoUrlSql('p.photoId').as('photoUrl'),
+  buildPhotoUrlSql('p.photoId').as('photoUrl'),
 ] as const;
 
 const selectSquads = (builder: Builder) =>

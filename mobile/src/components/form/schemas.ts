@@ -1,11 +1,11 @@
-import { tidyLine } from '@fullside/core';
+import { normalizeLine } from '@fullside/core';
 import { string } from 'yup';
 import { i18n } from '../../i18n';
 
 /** Text that may be empty, measured as the server will measure it. */
 export const optionalString = (max: number) =>
   string()
-    .transform(tidyLine)
+    .transform(normalizeLine)
     .max(max, () => i18n.t('form.tooLong', { max }));
 
 export const requiredString = (max: number) =>

@@ -1,4 +1,4 @@
-import { tidyLine } from '@fullside/core';
+import { normalizeLine } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextField } from '../../components/form';
@@ -20,7 +20,7 @@ export function VenueField({ form, groupId }: { form: MatchdayForm; groupId: str
         returnKeyType="done"
       />
       <SuggestionChips
-        suggestions={recentVenues.filter((venue) => venue !== tidyLine(form.values.venue))}
+        suggestions={recentVenues.filter((venue) => venue !== normalizeLine(form.values.venue))}
         onSelect={(venue) => void form.setFieldValue('venue', venue)}
       />
     </View>

@@ -1,4 +1,4 @@
-import { findCurrency, formatMoney, formatTimeZoneName, tidyLine } from '@fullside/core';
+import { findCurrency, formatMoney, formatTimeZoneName, normalizeLine } from '@fullside/core';
 import type { Group } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { Row, Rows, Section } from '../../components/ui';
@@ -7,7 +7,7 @@ import type { SheetName } from './sheets';
 const rulesExcerptLength = 70;
 
 function createExcerpt(text: string) {
-  const characters = [...tidyLine(text)];
+  const characters = [...normalizeLine(text)];
   const excerpt = characters.slice(0, rulesExcerptLength).join('');
   return characters.length > rulesExcerptLength ? `${excerpt}…` : excerpt;
 }
