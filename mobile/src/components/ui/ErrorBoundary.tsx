@@ -1,13 +1,18 @@
 import { Component, Suspense, type ReactNode } from 'react';
+import { resetFailedImports } from './lazy-with-retry';
 import { Skeleton } from './states';
 
 type ErrorBoundaryProps = { fallback: (retry: () => void) => ReactNode; children: ReactNode };
 
-/** Keeps a part that throws, or whose lazy code can't load, from blanking the whole app. */
+/** Renders `fallback` when a child throws or its dynamic import fails. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps> {
   override state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
+
+  override componentDidCatch() {
+    resetFailedImports();
+  }
 
   override render() {
     if (this.state.failed) return this.props.fallback(() => this.setState({ failed: false }));

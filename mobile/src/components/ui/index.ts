@@ -7,6 +7,7 @@ export { Chip, Segmented, UnderlineTabs, type Option } from './choices';
 export { requestConfirmation } from './confirm';
 export { Icon, IconTile, tints, type IconName, type Tint } from './Icon';
 export { KeyboardProvider } from './keyboard';
+export { lazyWithRetry } from './lazy-with-retry';
 export { Meter } from './Meter';
 export { Entrance, LiveDot, Pop } from './motion';
 export { Page, PageBanner, pagePadding } from './Page';
@@ -15,7 +16,15 @@ export { useRefreshControl } from './refresh-control';
 export { CheckRow, Row, Rows } from './Row';
 export { Screen, type ScreenProps } from './Screen';
 export { MenuSheet, Overlays, Sheet, type MenuItem, type SheetProps } from './Sheet';
-export { EmptyState, QueryState, ShowMore, Skeleton, type QueryResult } from './states';
+export {
+  EmptyState,
+  QueryState,
+  ShowMore,
+  Skeleton,
+  SkeletonBlock,
+  UnavailableState,
+  type QueryResult,
+} from './states';
 export { StatTile } from './StatTile';
 export { Stepper, type StepperProps } from './Stepper';
 export { Stripes } from './Stripes';

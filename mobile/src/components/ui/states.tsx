@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 type EmptyStateProps = { icon: IconName; title: string; body?: string; children?: ReactNode };
 
-/** Says why there is nothing here. Its children are the buttons for what to do next. */
+/** Explains why there is no content. `children` are the action buttons. */
 export function EmptyState({ icon, title, body, children }: EmptyStateProps) {
   return (
     <View className="grow items-center justify-center gap-3 px-4 py-8">
@@ -41,7 +41,28 @@ export function Skeleton() {
   );
 }
 
-/** What `QueryState` needs of a React Query result. */
+/** A skeleton of a fixed size, for content whose layout must not shift when it loads. */
+export function SkeletonBlock({ width, height }: { width?: number; height: number }) {
+  const { t } = useTranslation();
+  return (
+    <Pulse>
+      <View
+        role="progressbar"
+        aria-label={t('common.loading')}
+        className="rounded-field bg-row"
+        style={{ width, height }}
+      />
+    </Pulse>
+  );
+}
+
+/** Replaces content that doesn't exist, or that the viewer's role doesn't allow. */
+export function UnavailableState({ reason }: { reason: string }) {
+  const { t } = useTranslation();
+  return <EmptyState icon="lock-closed-outline" title={t('common.notFoundTitle')} body={reason} />;
+}
+
+/** The subset of a React Query result that `QueryState` reads. */
 export type QueryResult<Data> = {
   data: Data | undefined;
   error: unknown;
@@ -51,27 +72,21 @@ export type QueryResult<Data> = {
 
 type QueryStateProps<Data> = {
   query: QueryResult<Data>;
-  /** On a page without padding of its own, gives the skeleton the page's edge. */
+  /** Pads the skeleton, for a page that has no padding of its own. */
   inset?: boolean;
   children: (data: Data) => ReactNode;
 };
 
-/** The loading, offline and error states of every screen. Saved data wins over a failed refetch. */
+/** The loading, offline and error states of every screen. Cached data hides a refetch error. */
 export function QueryState<Data>({ query, inset, children }: QueryStateProps<Data>) {
   const { t } = useTranslation();
   const code = getErrorCode(query.error);
-  const retry = (
+  const retryButton = (
     <Button variant="secondary" label={t('common.retry')} onPress={() => void query.refetch()} />
   );
 
   if (code === 'not_found' || code === 'admin_only') {
-    return (
-      <EmptyState
-        icon="lock-closed-outline"
-        title={t('common.notFoundTitle')}
-        body={getErrorMessage(query.error)}
-      />
-    );
+    return <UnavailableState reason={getErrorMessage(query.error)} />;
   }
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused || code === 'unreachable') {
@@ -81,7 +96,7 @@ export function QueryState<Data>({ query, inset, children }: QueryStateProps<Dat
         title={t('common.offlineTitle')}
         body={t('common.offlineBody')}
       >
-        {retry}
+        {retryButton}
       </EmptyState>
     );
   }
@@ -92,7 +107,7 @@ export function QueryState<Data>({ query, inset, children }: QueryStateProps<Dat
         title={t('common.errorTitle')}
         body={getErrorMessage(query.error)}
       >
-        {retry}
+        {retryButton}
       </EmptyState>
     );
   }
@@ -103,14 +118,14 @@ export function QueryState<Data>({ query, inset, children }: QueryStateProps<Dat
   );
 }
 
-type Paged = {
+type PagedQuery = {
   hasNextPage: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => Promise<unknown>;
 };
 
-/** The end of a paged list, while more pages follow. */
-export function ShowMore({ query }: { query: Paged }) {
+/** The footer of a paginated list that has a next page. */
+export function ShowMore({ query }: { query: PagedQuery }) {
   const { t } = useTranslation();
   if (!query.hasNextPage) return null;
   return (

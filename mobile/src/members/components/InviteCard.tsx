@@ -1,10 +1,20 @@
-import { lazy } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Callout, ErrorBoundary, Icon, Stripes, Text, Touchable } from '../../components/ui';
+import {
+  Callout,
+  ErrorBoundary,
+  Icon,
+  lazyWithRetry,
+  SkeletonBlock,
+  Stripes,
+  Text,
+  Touchable,
+} from '../../components/ui';
 import { copyText } from '../../lib';
 
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
+const QrCode = lazyWithRetry(() => import('react-native-qrcode-svg'));
+const qrCodeSize = 168;
 
 export function InviteCard({ code, link }: { code: string; link: string }) {
   const { t } = useTranslation();
@@ -18,7 +28,9 @@ export function InviteCard({ code, link }: { code: string; link: string }) {
           aria-label={t('members.invite.qrCode')}
           className="self-center rounded-field bg-white p-5"
         >
-          <QrCode value={link} size={168} />
+          <Suspense fallback={<SkeletonBlock width={qrCodeSize} height={qrCodeSize} />}>
+            <QrCode value={link} size={qrCodeSize} />
+          </Suspense>
         </View>
       </ErrorBoundary>
       <Touchable

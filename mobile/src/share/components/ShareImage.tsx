@@ -1,16 +1,22 @@
 import { formatInZone } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useMutation } from '@tanstack/react-query';
-import { lazy, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, ErrorBoundary, showErrorToast } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorBoundary,
+  lazyWithRetry,
+  showErrorToast,
+} from '../../components/ui';
 import { shareFile } from '../../lib';
 import type { MeasuredPhoto } from '../../photos';
 import type { ShareFormat } from '../formats';
 import { PosterPreview } from './PosterPreview';
 
-const PosterCapture = lazy(async () => ({
+const PosterCapture = lazyWithRetry(async () => ({
   default: (await import('./PosterCapture')).PosterCapture,
 }));
 
