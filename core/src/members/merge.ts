@@ -6,19 +6,19 @@ import type { MatchdaySheet } from '../wire';
 
 /**
  * For a sheet that lists both rows of one person: returns the id whose entries to drop. The row
- * that played is kept, or else the one with the better spot. Throws if both played.
+ * that is on a team is kept, or else the one with the better spot. Throws if both played.
  */
 export function selectRedundantId(sheet: MatchdaySheet, firstId: string, secondId: string) {
   const isInPair = (id: string) => id === firstId || id === secondId;
   const hasStarted = sheet.state === 'finished' || sheet.fixtures.length > 0;
-  const playedIds = hasStarted ? [...getAttendeeIds(sheet)].filter(isInPair) : [];
-  if (playedIds.length > 1) {
+  const attendeeIds = sheet.state === 'open' ? [] : getAttendeeIds(sheet).filter(isInPair);
+  if (hasStarted && attendeeIds.length > 1) {
     const kickoff = formatKickoff(sheet.startsAt, sheet.timeZone);
     throw new Refusal('merge_played_together', { kickoff });
   }
 
   const answeredIds = listRsvpEntries(sheet).map(({ rsvp }) => rsvp.membershipId);
-  const keptId = playedIds[0] ?? answeredIds.find(isInPair);
+  const keptId = attendeeIds[0] ?? answeredIds.find(isInPair);
   return keptId === firstId ? secondId : firstId;
 }
 

@@ -5,12 +5,12 @@ const server = await startTestServer();
 afterAll(() => server.close());
 beforeEach(() => server.clock.set(initialTime));
 
-/** Adds a second regular row for Bruno, with a cash payment of 15 for January. */
-async function createGroupWithDuplicate() {
+/** Adds a second row for Bruno, with a cash payment of 15 for January. */
+async function createGroupWithDuplicate({ isRegular = true } = {}) {
   const group = await createDuesGroup(server);
   const { admin, path, regular } = group;
   const [{ id: duplicateId }] = await admin.post(`${path}/members`, { names: ['Bruninho'] });
-  await admin.patch(`${path}/members/${duplicateId}`, { isRegular: true });
+  await admin.patch(`${path}/members/${duplicateId}`, { isRegular });
   const payment = { membershipId: duplicateId, month: '2027-01', amount: '15', method: 'Cash' };
   await admin.post(`${path}/cash-payments`, payment);
 
@@ -37,6 +37,14 @@ test('a past month that both rows owe is owed once after merging', async () => {
   await mergeDuplicate();
 
   expect(await getDues(regular, '2027-02')).toMatchObject({ amountDue: '20.00' });
+});
+
+test("a non-regular duplicate's short payment leaves the rest owed after merging", async () => {
+  const { getDues, regular, mergeDuplicate } = await createGroupWithDuplicate({ isRegular: false });
+
+  await mergeDuplicate();
+
+  expect(await getDues(regular)).toMatchObject({ amountPaid: '15.00', amountDue: '20.00' });
 });
 
 test('merging is refused if both rows have a payment for one month', async () => {

@@ -1,7 +1,7 @@
 import { formatMonth, Refusal } from '@fullside/core';
 import { sql } from 'kysely';
 import type { Change, Db } from '../db';
-import { freezePastDues } from './dues-terms';
+import { buildOpenDuesSql, freezePastDues } from './dues-terms';
 
 const selectPaidMonths = (db: Db, membershipId: string) =>
   db
@@ -21,20 +21,30 @@ export async function mergeDues(change: Change, sourceId: string, targetId: stri
     .select('groupId')
     .where('id', '=', targetId)
     .executeTakeFirstOrThrow();
-  await freezePastDues(change, groupId);
+  const terms = await freezePastDues(change, groupId);
 
   const conflict = await selectPaidMonths(db, sourceId)
     .intersect(selectPaidMonths(db, targetId))
     .executeTakeFirst();
   if (conflict) throw new Refusal('merge_both_paid', { month: formatMonth(conflict.month) });
 
-  // Where both have a row, the amount that a payment was made against is the one to keep.
+  // If a payment has frozen one row's current month, freezes the other row's too.
+  await sql`
+    insert into dues (group_id, membership_id, month, amount)
+    select ${groupId}::uuid, membership_id, month, amount
+    from (${buildOpenDuesSql(terms)}) as open_dues
+    where membership_id in (${sourceId}, ${targetId})
+      and month in (select month from dues where membership_id in (${sourceId}, ${targetId}))
+  `.execute(db);
+
+  // Where both have a row, keeps the nonzero amount, or else the one that has a payment.
   await sql`
     with moved as (delete from dues where membership_id = ${sourceId} returning *)
     insert into dues (membership_id, group_id, month, amount)
     select ${targetId}::uuid, group_id, month, amount from moved
     on conflict (membership_id, month) do update set amount = excluded.amount
-    where dues.month in ${selectPaidMonths(db, sourceId)}
+    where dues.amount = 0
+      or (excluded.amount > 0 and dues.month in ${selectPaidMonths(db, sourceId)})
   `.execute(db);
   for (const column of ['membershipId', 'confirmedBy'] as const) {
     await db

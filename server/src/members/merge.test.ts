@@ -174,6 +174,22 @@ test('a person who is on two locked teams stays on one', async () => {
   );
 });
 
+test('the account takes over the team of a duplicate who was confirmed after it', async () => {
+  const { admin, account, duplicate, others, createMatchday, requestMerge } =
+    await createGroupWithDuplicate();
+  const lineups = [[admin, duplicate], others.slice(0, 2)];
+  const { id } = await lockTeams(
+    admin,
+    await createMatchday([account, ...lineups.flat()]),
+    lineups,
+  );
+
+  await requestMerge();
+
+  const { teams } = await admin.get(`/matchdays/${id}`);
+  expect(getMembershipIds(teams[0].players)).toEqual(getMembershipIds([admin, account]));
+});
+
 test('two rows that played on one matchday cannot be merged', async () => {
   const { admin, account, duplicate, others, createMatchday, requestMerge } =
     await createGroupWithDuplicate();
