@@ -1,6 +1,7 @@
 import { applyActions, createStartedSheet, kickoffTime } from '@fullside/test';
 import { addMinutes } from 'date-fns';
 import { expect, test } from 'vitest';
+import { getAttendeeIds } from '../results';
 import { applyRosterChange } from '../roster';
 
 const live = applyActions(createStartedSheet(['ABC', 'DEF']), [
@@ -105,4 +106,11 @@ test.each([
 
 test('a correction before Finish does not mark the result as edited', () => {
   expect(applyActions(done, [putEvent({ playerId: 'A' })]).editedAt).toBeNull();
+});
+
+test('a no-show who scores counts as an attendee again', () => {
+  const change = { type: 'noShow', membershipId: 'B', noShow: true };
+  const marked = applyRosterChange(live, change, { actorId: 'A', now: kickoffTime });
+
+  expect(getAttendeeIds(applyActions(marked, [putEvent({ playerId: 'B' })]))).toContain('B');
 });

@@ -1,5 +1,5 @@
 import { Refusal } from '../refusals/refusal';
-import { findPlayer } from '../spots';
+import { findPlayer, updateRsvp } from '../spots';
 import type { EventBody, Fixture, MatchdaySheet, MatchEvent } from '../wire';
 import { getMatchMinute } from './clock';
 import { replaceFixture, requireStartedFixture } from './fixtures';
@@ -72,6 +72,14 @@ function extendLineup({ lineup }: Fixture, event: MatchEvent) {
   return [...lineup, ...additions];
 }
 
+/** A player whom `event` names has attended, even if they were marked as a no-show. */
+function clearNoShows<Sheet extends MatchdaySheet>(sheet: Sheet, event: MatchEvent): Sheet {
+  return getEventPlayerIds(event).reduce(
+    (current, membershipId) => updateRsvp(current, membershipId, { noShow: false }),
+    sheet,
+  );
+}
+
 export function putEvent<Sheet extends MatchdaySheet>(
   sheet: Sheet,
   { fixtureId, eventId, body }: { fixtureId: string; eventId: string; body: EventBody },
@@ -96,7 +104,7 @@ export function putEvent<Sheet extends MatchdaySheet>(
     ? fixture.events.map((other) => (other === stored ? event : other))
     : [...fixture.events, event];
   if (events.length > maxEventCount) throw new Refusal('too_many_events', { max: maxEventCount });
-  return replaceFixture(sheet, {
+  return replaceFixture(clearNoShows(sheet, event), {
     ...setEvents(fixture, events),
     lineup: extendLineup(fixture, event),
   });

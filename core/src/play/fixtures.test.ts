@@ -35,6 +35,22 @@ describe('fixtures', () => {
     expect(new Set(matchups).size).toBe(gameCount);
   });
 
+  test('a repeated Start with more ids than games changes nothing', () => {
+    const sheet = createStartedSheet();
+    const start = { type: 'start', body: { fixtureIds: ['game1', 'unused'] } };
+
+    expect(applyActions(sheet, [start])).toBe(sheet);
+  });
+
+  test('repeated Starts cannot exceed the limit on games', () => {
+    const starts = Array.from({ length: 100 }, (_, index) => ({
+      type: 'start',
+      body: { fixtureIds: [`extra${index}`] },
+    }));
+
+    expect(() => applyActions(createStartedSheet(), starts)).toThrow('100 games at most');
+  });
+
   test('one fixture is live at a time', () => {
     const sheet = createStartedSheet(['AB', 'CD', 'EF']);
     expect(() => applyActions(sheet, [startGame('game1'), startGame('game2')])).toThrow(

@@ -1,5 +1,5 @@
 import { Refusal } from '../refusals/refusal';
-import { findPlayer } from '../spots';
+import { confirmPlayer, findPlayer } from '../spots';
 import {
   assertEnoughPlayers,
   concealRatings,
@@ -33,6 +33,16 @@ function validateBuiltTeams({ teamCount }: MatchdaySheet, teams: Team[]) {
   if (getSizeDifference(teams) > 1) throw new Refusal('teams_uneven');
 }
 
+/** Roster changes apply to confirmed players only, and stale teams can list others. */
+function confirmTeamPlayers<Sheet extends MatchdaySheet>(sheet: Sheet, now: Date): Sheet {
+  return sheet.teams
+    .flatMap(getTeamPlayerIds)
+    .reduce(
+      (current, membershipId) => confirmPlayer(current, { membershipId, answeredBy: null }, now),
+      sheet,
+    );
+}
+
 export function assertTeamsEditable(sheet: MatchdaySheet) {
   assertScheduled(sheet);
   if (sheet.state !== 'open') throw new Refusal('teams_locked');
@@ -41,6 +51,7 @@ export function assertTeamsEditable(sheet: MatchdaySheet) {
 export function lockTeams<Sheet extends MatchdaySheet>(
   sheet: Sheet,
   { teams = sheet.teams, confirmedIds, allowStale }: LockOptions,
+  now: Date,
 ): Sheet {
   const isStored = teams.every(({ id }) => sheet.teams.some((stored) => stored.id === id));
   if (sheet.state !== 'open' && isStored) return sheet;
@@ -53,5 +64,6 @@ export function lockTeams<Sheet extends MatchdaySheet>(
   const squadIds = teams.map(({ squadId }) => squadId);
   if (usesSquads(sheet)) assertSquadSelection(sheet, squadIds);
   else validateBuiltTeams(sheet, teams);
-  return { ...sheet, state: 'locked', teams: teams.map((team) => concealRatings(sheet, team)) };
+  const lockedTeams = teams.map((team) => concealRatings(sheet, team));
+  return confirmTeamPlayers({ ...sheet, state: 'locked', teams: lockedTeams }, now);
 }

@@ -1,8 +1,8 @@
 import { Refusal } from '../refusals/refusal';
 import type { MatchdaySheet } from '../wire';
-import { createFixture, finishFixture } from './fixtures';
+import { addFixture, finishFixture } from './fixtures';
 import { assertStarted } from './guards';
-import { deriveFixtureId, getOpeningMatchups } from './matchups';
+import { getOpeningMatchups } from './matchups';
 import { findLiveFixture } from './selectors';
 
 /**
@@ -17,11 +17,11 @@ export function startMatchday<Sheet extends MatchdaySheet>(
   const isStored = fixtureIds.every((id) => sheet.fixtures.some((fixture) => fixture.id === id));
   if (sheet.state !== 'locked' && isStored) return sheet;
 
-  const created = getOpeningMatchups(sheet).map((matchup, index) =>
-    createFixture(fixtureIds[index] ?? deriveFixtureId(matchup), matchup),
-  );
-  const state = sheet.state === 'locked' ? 'live' : sheet.state;
-  return { ...sheet, state, fixtures: [...sheet.fixtures, ...created] };
+  let started: Sheet = sheet.state === 'locked' ? { ...sheet, state: 'live' } : sheet;
+  for (const [index, matchup] of getOpeningMatchups(sheet).entries()) {
+    started = addFixture(started, { ...matchup, id: fixtureIds[index] });
+  }
+  return started;
 }
 
 /** Completes the live fixture. Pending ones stay pending, and count for nothing. */

@@ -29,7 +29,7 @@ function reduceAction<Sheet extends MatchdaySheet>(
 ): Sheet {
   switch (action.type) {
     case 'lock':
-      return lockTeams(sheet, action.body);
+      return lockTeams(sheet, action.body, now);
     case 'start':
       return startMatchday(sheet, action.body.fixtureIds);
     case 'addFixture':

@@ -1,5 +1,12 @@
 import { Refusal } from '../refusals/refusal';
-import { findPlayer, createRsvp, findRsvpEntry, updateRsvp, removeRsvp } from '../spots';
+import {
+  confirmPlayer,
+  findPlayer,
+  createRsvp,
+  findRsvpEntry,
+  updateRsvp,
+  removeRsvp,
+} from '../spots';
 import type { MatchdaySheet, RosterChange } from '../wire';
 import { removeFromAllLineups, syncLiveLineup } from './lineups';
 import { findPlayerTeam, isRosterEditable } from './queries';
@@ -26,23 +33,10 @@ function setTeam(sheet: MatchdaySheet, membershipId: string, teamId: string | nu
   return syncLiveLineup({ ...sheet, teams }, membershipId);
 }
 
-function createAdminRsvp(
-  sheet: MatchdaySheet,
-  membershipId: string,
-  { actorId, now }: ChangeOrigin,
-) {
-  const answeredBy = actorId === membershipId ? null : actorId;
-  return createRsvp(sheet, { membershipId, answeredBy }, now);
-}
-
-/** Confirms a player regardless of `spotLimit`. A waitlisted player keeps their own answer. */
-function confirmPlayer(sheet: MatchdaySheet, membershipId: string, origin: ChangeOrigin) {
-  const entry = findRsvpEntry(sheet, membershipId);
-  if (entry?.status === 'in') return sheet;
-  const rsvp =
-    entry?.status === 'waitlist' ? entry.rsvp : createAdminRsvp(sheet, membershipId, origin);
-  return { ...removeRsvp(sheet, membershipId), confirmed: [...sheet.confirmed, rsvp] };
-}
+const createAdminAnswer = (membershipId: string, { actorId }: ChangeOrigin) => ({
+  membershipId,
+  answeredBy: actorId === membershipId ? null : actorId,
+});
 
 function assignPlayer(
   sheet: MatchdaySheet,
@@ -53,7 +47,7 @@ function assignPlayer(
   if (!findPlayer(sheet, membershipId)?.active) throw new Refusal('unknown_player');
   if (!sheet.teams.some((team) => team.id === teamId)) throw new Refusal('unknown_team');
 
-  const confirmed = confirmPlayer(sheet, membershipId, origin);
+  const confirmed = confirmPlayer(sheet, createAdminAnswer(membershipId, origin), origin.now);
   const available = updateRsvp(confirmed, membershipId, { cantCome: false, noShow: false });
   return setTeam(available, membershipId, teamId);
 }
@@ -62,7 +56,8 @@ function removePlayer(sheet: MatchdaySheet, membershipId: string, origin: Change
   const entry = findRsvpEntry(sheet, membershipId);
   if (entry?.status !== 'in') throw new Refusal('not_confirmed');
 
-  const rsvp = { ...createAdminRsvp(sheet, membershipId, origin), noShow: entry.rsvp.noShow };
+  const answer = createAdminAnswer(membershipId, origin);
+  const rsvp = { ...createRsvp(sheet, answer, origin.now), noShow: entry.rsvp.noShow };
   const declined = { ...removeRsvp(sheet, membershipId), out: [...sheet.out, rsvp] };
   return setTeam(declined, membershipId, null);
 }

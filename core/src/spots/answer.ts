@@ -17,7 +17,11 @@ export function removeRsvp<Sheet extends MatchdaySheet>(sheet: Sheet, membership
 }
 
 /** Merges `fields` into a player's RSVP without changing its list or position. */
-export function updateRsvp(sheet: MatchdaySheet, membershipId: string, fields: Partial<Rsvp>) {
+export function updateRsvp<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  membershipId: string,
+  fields: Partial<Rsvp>,
+): Sheet {
   const updateList = (list: Rsvp[]) =>
     list.map((rsvp) => (rsvp.membershipId === membershipId ? { ...rsvp, ...fields } : rsvp));
   return {
@@ -39,6 +43,18 @@ export function createRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>,
     cantCome: false,
     noShow: false,
   };
+}
+
+/** Confirms a player regardless of `spotLimit`. A waitlisted player keeps their own RSVP. */
+export function confirmPlayer<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  answer: Omit<Answer, 'status'>,
+  now: Date,
+): Sheet {
+  const entry = findRsvpEntry(sheet, answer.membershipId);
+  if (entry?.status === 'in') return sheet;
+  const rsvp = entry?.status === 'waitlist' ? entry.rsvp : createRsvp(sheet, answer, now);
+  return { ...removeRsvp(sheet, answer.membershipId), confirmed: [...sheet.confirmed, rsvp] };
 }
 
 /** An In is appended to the waitlist, and `settleSpots` confirms it if it is eligible. */

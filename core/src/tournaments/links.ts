@@ -5,6 +5,7 @@ import { getSheetPairingGames } from './sheet-games';
 const clearPairing = (fixture: Fixture): Fixture => ({
   ...fixture,
   pairingId: null,
+  round: null,
   winnerTeamId: null,
 });
 

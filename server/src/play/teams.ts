@@ -61,6 +61,7 @@ async function resolveTeamSheet(db: Db, sheet: MatchdaySheet, body: LockBody) {
     .where('matchdayId', '=', sheet.id)
     .executeTakeFirst();
   return {
+    ...body,
     teams: completeTeams(sheet.teams, ratings, randomUUID),
     confirmedIds: build?.confirmedIds,
   };
