@@ -1,10 +1,9 @@
 import { formatInZone } from '@fullside/core';
-import { createDb, createPool, inChange } from './db';
+import { createDb, createPool, errorCodes, inChange } from './db';
 import { grantPro } from './plan';
 import { DatabaseEnvironment, readEnvironment } from './settings';
 
 const maxDayCount = 36_500;
-const undefinedTableCode = '42P01';
 
 function exitWithError(message: string): never {
   console.error(message);
@@ -13,7 +12,7 @@ function exitWithError(message: string): never {
 
 function describeError({ code, message }: NodeJS.ErrnoException) {
   if (code === undefined) return message;
-  if (code === undefinedTableCode) {
+  if (code === errorCodes.undefinedTable) {
     return 'The database at DATABASE_URL has no Fullside tables. Use the address that the server uses.';
   }
   return `The database at DATABASE_URL can't be used: ${message || code}`;

@@ -1,8 +1,12 @@
 import type { SocketMessage } from '@fullside/core/wire';
 import { sql } from 'kysely';
+import pg from 'pg';
 import type { Db } from './connect';
+import { errorCodes } from './error-codes';
 
 export const changesChannel = 'fullside_changes';
+
+const maxAttempts = 3;
 
 /** A socket message on its way to every server process. */
 export type Broadcast = SocketMessage & {
@@ -21,8 +25,10 @@ export type Change = {
   publish: (message: Broadcast) => void;
 };
 
-export function inChange<Result>(
-  { db, clock }: { db: Db; clock: { now: () => Date } },
+type ChangeContext = { db: Db; clock: { now: () => Date } };
+
+function runTransaction<Result>(
+  { db, clock }: ChangeContext,
   actorId: string | null,
   work: (change: Change) => Promise<Result>,
 ) {
@@ -37,4 +43,27 @@ export function inChange<Result>(
     }
     return result;
   });
+}
+
+/** Deleting an account or merging members can conflict with any write that references the row. */
+function isRetryable(error: unknown) {
+  if (!(error instanceof pg.DatabaseError)) return false;
+  return (
+    error.code === errorCodes.deadlockDetected || error.code === errorCodes.foreignKeyViolation
+  );
+}
+
+/** Runs `work` in a transaction. It can be retried, so it must have no effect outside `change`. */
+export async function inChange<Result>(
+  context: ChangeContext,
+  actorId: string | null,
+  work: (change: Change) => Promise<Result>,
+) {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await runTransaction(context, actorId, work);
+    } catch (error) {
+      if (attempt === maxAttempts || !isRetryable(error)) throw error;
+    }
+  }
 }

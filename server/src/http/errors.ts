@@ -1,16 +1,17 @@
 import { Refusal } from '@fullside/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { NoResultError } from 'kysely';
-
-const uniqueViolation = '23505';
+import { errorCodes } from '../db';
 
 function asRefusal(error: FastifyError | Refusal) {
   if (error instanceof Refusal) return error;
   if (error instanceof NoResultError) return new Refusal('not_found');
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') return new Refusal('body_too_large');
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') return new Refusal('photo_too_large');
-  // The app makes some ids itself, and one of them can be taken.
-  if (error.code === uniqueViolation) return new Refusal('already_exists');
+  // A referenced row, such as the caller's account, was deleted after the access check.
+  if (error.code === errorCodes.foreignKeyViolation) return new Refusal('not_found');
+  // Some ids are client-generated, so they can collide.
+  if (error.code === errorCodes.uniqueViolation) return new Refusal('already_exists');
 
   const issue = error.validation?.[0];
   if (issue) {
