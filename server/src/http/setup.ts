@@ -55,6 +55,12 @@ export async function setUpHttp(app: FastifyInstance) {
     reply.header('Server-Time', clock.now().toISOString());
     done();
   });
+  // Many HTTP clients send a Content-Type without a body, which Fastify's parsers reject.
+  app.addHook('onRequest', ({ headers }, _reply, done) => {
+    const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
+    if (!hasBody) delete headers['content-type'];
+    done();
+  });
   guardRoutes(app);
 
   app.get(
