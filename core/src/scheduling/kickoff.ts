@@ -9,13 +9,13 @@ import {
   type Instant,
   type WallTime,
 } from '../time';
-import type { MatchdaySheet } from '../wire';
+import type { MatchdayState } from '../vocabulary';
 
 /** Hours after kickoff at which an unfinished matchday becomes overdue. */
 export const overdueHours = { live: 12, notStarted: 3 };
 
 export function isMatchdayOverdue(
-  { state, startsAt }: Pick<MatchdaySheet, 'state' | 'startsAt'>,
+  { state, startsAt }: { state: MatchdayState; startsAt: Instant },
   now: Date,
 ) {
   return addHours(startsAt, overdueHours[state === 'live' ? 'live' : 'notStarted']) <= now;

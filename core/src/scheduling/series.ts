@@ -1,4 +1,4 @@
-import { addCalendarDays, toMs, toWallTime, type Instant } from '../time';
+import { addCalendarDays, countCalendarDays, toMs, toWallTime, type Instant } from '../time';
 import { resolveWallTime } from './kickoff';
 
 /** `lastDate` is the date that the series gave its latest matchday, even if that one was moved. */
@@ -16,7 +16,9 @@ export const maxUnansweredMatchdays = 2;
 
 /** The first occurrence after `lastDate` whose kickoff is later than `after`. */
 export function getNextOccurrence(series: WeeklySeries, after: Instant): Occurrence {
-  let date = series.lastDate;
+  // Skips the weeks that are certainly before `after`, which can be centuries ahead by mistake.
+  const weekCount = Math.floor(countCalendarDays(series.lastDate, after, 'UTC') / daysPerWeek);
+  let date = addCalendarDays(series.lastDate, Math.max(0, weekCount - 1) * daysPerWeek);
   let startsAt: Date;
   do {
     date = addCalendarDays(date, daysPerWeek);

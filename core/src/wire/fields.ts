@@ -4,7 +4,9 @@ import { normalizeLine } from '../text';
 
 // Ids are compared as strings, so input is lowercased to match PostgreSQL's output.
 export const id = z.guid().toLowerCase();
-export const instant = z.iso.datetime({ offset: true });
+export const instant = z.iso
+  .datetime({ offset: true })
+  .regex(/^(19|2)/, 'must be in the years 1900 to 2999');
 
 /** For responses: ids and instants that the server produced are not validated again. */
 export const Id = z.string().meta({ format: 'uuid' });

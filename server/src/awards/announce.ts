@@ -2,6 +2,7 @@ import { getAttendeeIds, votingWindowHours } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
+import { processEach } from '../batch';
 import type { Context } from '../context';
 import { inChange, type Change } from '../db';
 import { notifyAbout } from '../notices';
@@ -48,9 +49,7 @@ export async function announceClosedAwards(context: Context) {
     .where(sql<boolean>`state = 'finished' and not awards_announced`)
     .where('finishedAt', '<=', subHours(context.clock.now(), votingWindowHours))
     .execute();
-  for (const { id } of dueMatchdays) {
-    await inChange(context, null, (change) => announceWinners(change, id)).catch((error: unknown) =>
-      context.log.error(error, `announceWinners failed for matchday ${id}`),
-    );
-  }
+  await processEach(context, dueMatchdays, ({ id }) =>
+    inChange(context, null, (change) => announceWinners(change, id)),
+  );
 }

@@ -40,6 +40,22 @@ test('a new matchday is open, with a normalized venue and kickoff', async () => 
   expect(body).toMatchObject({ ...details, state: 'open', repeatsWeekly: false });
 });
 
+test("a kickoff with an offset beyond PostgreSQL's range is accepted", async () => {
+  const group = await createTestGroup(server);
+
+  const { body } = await requestMatchday(group, { startsAt: '2027-01-13T19:00:00+23:00' });
+
+  expect(body.startsAt).toBe(details.startsAt);
+});
+
+test('an emoji that was truncated to one surrogate is dropped from the venue', async () => {
+  const group = await createTestGroup(server);
+
+  const { body } = await requestMatchday(group, { venue: 'Campo 🥅🥅'.slice(0, -1) });
+
+  expect(body.venue).toBe('Campo 🥅');
+});
+
 test('a new matchday is announced to the other members by push and mail', async () => {
   const group = await createTestGroup(server, { memberCount: 1 });
   const [member] = group.members;
@@ -71,6 +87,7 @@ test.each([
   [{ venue: '  ' }, "venue: can't be empty"],
   [{ venue: 'x'.repeat(201) }, 'venue: can be 200 characters at most'],
   [{ startsAt: '2017-01-12T20:00:00Z' }, 'That date is more than a year ago. Check the year.'],
+  [{ startsAt: '9999-12-31T23:00:00-12:00' }, 'startsAt: must be in the years 1900 to 2999'],
 ])('invalid details are refused by name (%#)', async (fields, message) => {
   const group = await createTestGroup(server);
 

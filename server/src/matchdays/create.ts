@@ -41,6 +41,21 @@ async function validateTournament({ db }: Change, groupId: string, tournamentId:
   if (state === 'finished') throw new Refusal('schedule_tournament_finished');
 }
 
+/** Deletes one draft at `startsAt`, which would open as a duplicate, and returns its series link. */
+function deleteReplacedDraft({ db }: Change, { groupId, startsAt, venue }: DraftColumns) {
+  const draftId = db
+    .selectFrom('matchdays')
+    .select('id')
+    .where((where) => where.and({ groupId, state: 'draft', startsAt: new Date(startsAt) }))
+    .orderBy((order) => order('venue', '=', venue), 'desc')
+    .limit(1);
+  return db
+    .deleteFrom('matchdays')
+    .where('id', '=', draftId)
+    .returning(['seriesId', 'seriesDate'])
+    .executeTakeFirst();
+}
+
 /** Creates an open matchday and notifies the members, or throws `plan_matchdays`. */
 export async function createMatchday(
   change: Change,
@@ -51,16 +66,9 @@ export async function createMatchday(
   await lockGroup(change, groupId);
   if (fields.tournamentId) await validateTournament(change, groupId, fields.tournamentId);
 
-  // A draft with the same kickoff would open later as a duplicate, so this matchday replaces it.
-  const replacedDraft = await change.db
-    .deleteFrom('matchdays')
-    .where('groupId', '=', groupId)
-    .where('state', '=', 'draft')
-    .where('startsAt', '=', new Date(fields.startsAt))
-    .returning(['seriesId', 'seriesDate'])
-    .executeTakeFirst();
-
-  const matchdayId = await insertDraft(change, { ...fields, ...replacedDraft, groupId });
+  const columns = { ...fields, groupId, startsAt: new Date(fields.startsAt) };
+  const seriesLink = await deleteReplacedDraft(change, columns);
+  const matchdayId = await insertDraft(change, { ...columns, ...seriesLink });
   const sheet = await openDraft(change, groupId, matchdayId);
   return repeatsWeekly ? startSeries(change, sheet) : sheet;
 }

@@ -1,4 +1,9 @@
-import { createBlockedSeries, initialTime, startTestServer } from '@fullside/test';
+import {
+  createBlockedSeries,
+  createTestSeries,
+  initialTime,
+  startTestServer,
+} from '@fullside/test';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 
 const server = await startTestServer();
@@ -79,6 +84,19 @@ test('a matchday scheduled at the same kickoff replaces the draft', async () => 
   await server.runSweep();
 
   expect((await series.getSchedule()).items).toMatchObject([{ id, repeatsWeekly: true }]);
+});
+
+test('of two drafts with the same kickoff, a new matchday replaces the one at its venue', async () => {
+  const series = await createTestSeries(server);
+  const otherVenue = { startsAt: '2027-01-12T20:00:00Z', venue: 'Pavilhão', repeatsWeekly: true };
+  for (const fields of [otherVenue, {}, {}]) await series.createMatchday(fields);
+  await series.sweepAt('2027-01-13T09:00Z');
+  await grantPro(series.id);
+
+  await series.createMatchday({ startsAt: '2027-01-19T20:00:00Z', venue: 'Pavilhão' });
+
+  const { items } = await series.getSchedule();
+  expect(items.map(({ venue }) => venue).sort()).toEqual(['Campo da Luz', 'Pavilhão']);
 });
 
 test('an edit with appliesToSeries updates the draft', async () => {

@@ -5,6 +5,7 @@ import {
   maxUnansweredMatchdays,
 } from '@fullside/core';
 import { sql } from 'kysely';
+import { processEach } from '../batch';
 import type { Context } from '../context';
 import { inChange, type Change } from '../db';
 import { notify } from '../notices';
@@ -101,12 +102,8 @@ export async function createDueRecurringMatchdays(context: Context) {
     )
     .execute();
 
-  for (const series of candidates) {
-    try {
-      if (isDue(series, now))
-        await inChange(context, null, (change) => advanceSeries(change, series));
-    } catch (error) {
-      context.log.error(error, `Failed to advance series ${series.id}`);
-    }
-  }
+  await processEach(context, candidates, async (series) => {
+    if (!isDue(series, now)) return;
+    await inChange(context, null, (change) => advanceSeries(change, series));
+  });
 }

@@ -132,3 +132,13 @@ test('a removed member returns only through an admin', async () => {
   await group.admin.post(`${buildPath(group, member)}/restore`);
   expect(await member.get('/groups')).toMatchObject([{ id: group.id }]);
 });
+
+test('leaving keeps the lists of a past matchday that was never locked', async () => {
+  const group = await createTestGroup(server, { memberCount: 3 });
+  const { id, confirmed, waitlist } = await group.createMatchday({ spotLimit: 2 }, group.members);
+  server.clock.advance({ days: 7 });
+
+  await requestLeave(group, group.members[0]);
+
+  expect(await group.admin.get(`/matchdays/${id}`)).toMatchObject({ confirmed, waitlist });
+});

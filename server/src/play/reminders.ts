@@ -2,6 +2,7 @@ import { isQuietHours } from '@fullside/core';
 import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
+import { processEach } from '../batch';
 import type { Context } from '../context';
 import { inChange, type Db } from '../db';
 import { notifyAbout } from '../notices';
@@ -37,12 +38,10 @@ async function loadUnfinishedMatchdays(db: Db, now: Date) {
 
 export async function remindAdminsOfUnfinishedMatchdays(context: Context) {
   const now = context.clock.now();
-  for (const matchday of await loadUnfinishedMatchdays(context.db, now)) {
-    if (isQuietHours(now, matchday.timeZone)) continue;
+  await processEach(context, await loadUnfinishedMatchdays(context.db, now), async (matchday) => {
+    if (isQuietHours(now, matchday.timeZone)) return;
     await inChange(context, null, (change) =>
       notifyAbout(change, matchday, { kind, to: 'admins', onceKey: kind }),
-    ).catch((error: unknown) =>
-      context.log.error(error, `Reminder for matchday ${matchday.id} failed`),
     );
-  }
+  });
 }

@@ -10,6 +10,7 @@ import {
 import type { MatchdaySheet, ReminderReply } from '@fullside/core/wire';
 import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
+import { processEach } from '../batch';
 import type { Context } from '../context';
 import { inChange, type Change } from '../db';
 import type { Member } from '../http';
@@ -51,18 +52,15 @@ async function loadCandidateSheets({ db, clock }: Context) {
 
 /** Sends each scheduled reminder once. Idempotent, and safe to run in several processes. */
 export async function sendDueReminders(context: Context) {
-  const candidates = await loadCandidateSheets(context);
-  const dueSheets = candidates.filter(
-    (sheet) => listDueNotices(sheet, context.clock.now()).length > 0,
-  );
-  for (const { id } of dueSheets) {
+  await processEach(context, await loadCandidateSheets(context), async (candidate) => {
+    if (listDueNotices(candidate, context.clock.now()).length === 0) return;
     await inChange(context, null, async (change) => {
       // Reloaded under the lock, in case the matchday was cancelled or answered meanwhile.
-      const sheet = await changeSheet(change, id);
+      const sheet = await changeSheet(change, candidate.id);
       for (const notice of listDueNotices(sheet, change.now))
         await notifyAbout(change, sheet, notice);
-    }).catch((error: unknown) => context.log.error(error, `Reminders failed for matchday ${id}`));
-  }
+    });
+  });
 }
 
 async function requireManualInterval({ db, now }: Change, sheet: MatchdaySheet) {

@@ -1,4 +1,10 @@
-import { applyRosterChange, findPlayerTeam, listSpotMoves, findRsvpEntry } from '@fullside/core';
+import {
+  applyRosterChange,
+  findPlayerTeam,
+  isMatchdayOverdue,
+  listSpotMoves,
+  findRsvpEntry,
+} from '@fullside/core';
 import type { MatchdaySheet, RosterChange } from '@fullside/core/wire';
 import type { Change } from '../db';
 import type { Member } from '../http';
@@ -7,6 +13,7 @@ import { changeSheet, toViewerMatchday } from '../sheet';
 
 /** `changeSheet` notifies those who come off the waitlist. This notifies the other players. */
 async function notifyAffectedPlayers(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
+  if (isMatchdayOverdue(after, change.now)) return;
   for (const { membershipId, kind } of listSpotMoves(before, after)) {
     if (membershipId === change.actorId) continue;
     const to = [membershipId];

@@ -1,4 +1,4 @@
-import { findPlayer, listSpotMoves, type SpotMove } from '@fullside/core';
+import { findPlayer, isMatchdayOverdue, listSpotMoves, type SpotMove } from '@fullside/core';
 import type { MatchdaySheet, SocketMessageType } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { notifyAbout } from '../notices';
@@ -37,8 +37,9 @@ export async function logMoves(
   await db.insertInto('spotLog').values(rows).execute();
 }
 
-/** Tells those who gained or lost a spot. The admins pass it on to a player without an account. */
+/** Notifies promoted and demoted players, or the admins for a player without an account. */
 export async function notifySpotMoves(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
+  if (isMatchdayOverdue(after, change.now)) return;
   for (const { kind, membershipId } of listSpotMoves(before, after)) {
     const player = findPlayer(after, membershipId);
     if (!player || (kind !== 'promoted' && kind !== 'demoted')) continue;

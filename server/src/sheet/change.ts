@@ -1,4 +1,4 @@
-import { settleSpots, listSpotMoves } from '@fullside/core';
+import { isMatchdayOverdue, listSpotMoves, settleSpots } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { logMoves, publishDiffs, notifySpotMoves } from './announce';
@@ -37,8 +37,8 @@ export function lockGroup({ db }: Change, groupId: string) {
 }
 
 /**
- * For a change to the group that bears on its games, such as a regular flag or a removal. Each
- * unfinished matchday is settled under the old facts, and after the work under the new ones.
+ * For a group change that affects matchdays, such as a regular flag or a removal. Settles each
+ * unfinished matchday before `work`, and applies `rule` after it. Overdue ones are only locked.
  */
 export async function changeGroupSheets<Result>(
   change: Change,
@@ -47,13 +47,15 @@ export async function changeGroupSheets<Result>(
   rule?: SheetRule,
 ) {
   await lockGroup(change, groupId);
-  const matchdays = await change.db
+  const unfinished = await change.db
     .selectFrom('matchdays')
-    .select('id')
+    .select(['id', 'state', 'startsAt'])
     .where('groupId', '=', groupId)
     .where('state', 'in', ['open', 'locked', 'live'])
     .orderBy('id')
+    .forNoKeyUpdate()
     .execute();
+  const matchdays = unfinished.filter((matchday) => !isMatchdayOverdue(matchday, change.now));
 
   for (const { id } of matchdays) await changeSheet(change, id);
   const result = await work();

@@ -1,6 +1,7 @@
 import { hasLockedTeams, settleSpots } from '@fullside/core';
 import type { Matchday, MatchdaySheet, Viewer } from '@fullside/core/wire';
 import { sql } from 'kysely';
+import { processEach } from '../batch';
 import type { Context } from '../context';
 import { inChange } from '../db';
 import { changeSheet } from './change';
@@ -42,5 +43,5 @@ export async function settleDueSheets(context: Context) {
     group by d.id
     having bool_or(r.status = 'waitlist') and count(*) filter (where r.status = 'in') < d.spot_limit
   `.execute(context.db);
-  for (const { id } of rows) await settle(context, id);
+  await processEach(context, rows, ({ id }) => settle(context, id));
 }
