@@ -12,11 +12,11 @@ import type { TabParams } from './routes';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const tabs = [
-  { name: 'Matchdays', icon: 'football', Tab: MatchdaysTab },
-  { name: 'Tournaments', icon: 'trophy', Tab: TournamentsTab },
-  { name: 'Rankings', icon: 'podium', Tab: RankingsTab },
-  { name: 'Finances', icon: 'wallet', Tab: FinancesTab },
-  { name: 'History', icon: 'time', Tab: HistoryTab },
+  { name: 'Matchdays', icon: 'football-outline', activeIcon: 'football', Tab: MatchdaysTab },
+  { name: 'Tournaments', icon: 'trophy-outline', activeIcon: 'trophy', Tab: TournamentsTab },
+  { name: 'Rankings', icon: 'podium-outline', activeIcon: 'podium', Tab: RankingsTab },
+  { name: 'Finances', icon: 'wallet-outline', activeIcon: 'wallet', Tab: FinancesTab },
+  { name: 'History', icon: 'time-outline', activeIcon: 'time', Tab: HistoryTab },
 ] as const;
 
 // Our own bar, since equal widths would cut "Tournaments" short on a narrow phone.
@@ -29,7 +29,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="flex-row border-t border-line bg-page px-1"
       style={{ paddingBottom: insets.bottom }}
     >
-      {tabs.map(({ name, icon }, index) => {
+      {tabs.map(({ name, icon, activeIcon }, index) => {
         const active = index === state.index;
         const color = active ? 'accent' : 'muted';
         return (
@@ -40,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             onPress={() => navigation.navigate(name)}
             className="grow items-center gap-1 pb-2 pt-2.5"
           >
-            <Icon name={active ? icon : `${icon}-outline`} size={24} color={color} />
+            <Icon name={active ? activeIcon : icon} size={24} color={color} />
             <Text variant="tiny" color={color} maxFontSizeMultiplier={1.15}>
               {t(`common.tabs.${name}`)}
             </Text>

@@ -24,9 +24,9 @@ async function addWorkerTag() {
 async function generateWorker() {
   const { warnings } = await generateSW({
     globDirectory: outputDirectory,
+    // Without the chart's wasm, which is larger than the rest of the app.
     globPatterns: ['**/*.{css,html,ico,js,json,png,svg,ttf}'],
-    // The chart's code and wasm are larger than the rest of the app, so they load on demand.
-    globIgnores: ['**/{BarChart,load-skia}-*.js', 'metadata.json'],
+    globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 10_000_000,
     // Files with a content hash in their name are taken from the browser's HTTP cache.
     dontCacheBustURLsMatching: /^(_expo\/static|assets)\//,

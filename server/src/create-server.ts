@@ -29,6 +29,10 @@ export async function createServer(settings: Settings, services: Services) {
   app.decorate('context', { ...services, db, settings, log: app.log });
 
   const jobs = await startJobs(app.context);
+  app.addHook('preClose', () => {
+    // A connection that is busy now would otherwise delay shutdown by the whole keep-alive timeout.
+    app.server.keepAliveTimeout = 1;
+  });
   app.addHook('onClose', async () => {
     await jobs.stop();
     await db.destroy();

@@ -18,9 +18,12 @@ test('an admin and a member play one whole matchday in two browsers', async ({
     await signInAsNewUser(admin, server.inbox, 'Ana Ribeiro');
     await getButton(admin, 'Create group').click();
     await admin.getByLabel('Group name').fill('Old Boys');
+    await getButton(admin, /^Currency/).click();
+    await getDialog(admin).getByLabel('Search').fill('euro');
+    await admin.getByRole('radio', { name: 'EUR · Euro' }).click();
     await getButton(admin, 'Create group').click();
     await getButton(admin, /^Invite players/).click();
-    await getButton(getDialog(admin), /Paste|by name/).click();
+    await getButton(getDialog(admin), /^Paste a list/).click();
     await admin.getByLabel('Names').fill('1. Carla\n2. Diogo');
     await getButton(admin, 'Add 2 players').click();
   });

@@ -1,15 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
-import { usePalette } from '../../theme';
+import { IconSet, usePalette } from '../../theme';
 import type { TextColor } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 type IconProps = { name: IconName; size?: number; color?: TextColor };
 
 /** Always decoration: the text or the label beside it says the same. */
 export function Icon({ name, size = 20, color = 'ink' }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  return <IconSet aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }
 
 /** The tinted background that goes with each meaning's colour. */

@@ -1,17 +1,12 @@
 import { formatInZone } from '@fullside/core';
 import type { PlayerMatchday } from '@fullside/core/wire';
-import { lazy, Suspense } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BarChart } from '../../components/animated';
 import { Callout, Card, ErrorBoundary, Text } from '../../components/ui';
 
 const maxBarCount = 6;
-
-const BarChart = lazy(async () => {
-  const { loadSkia } = await import('../load-skia');
-  await loadSkia();
-  return { default: (await import('./BarChart')).BarChart };
-});
 
 type PointsChartProps = { matchdays: PlayerMatchday[]; timeZone: string };
 

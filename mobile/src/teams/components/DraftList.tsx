@@ -1,17 +1,14 @@
 import { findPlayer, getRating, getTeamPlayerIds, type DraftTeam } from '@fullside/core';
 import type { Matchday, Player, PlayerRating } from '@fullside/core/wire';
-import { lazy, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
+import { DraggableList } from '../../components/animated';
 import { Bib, ErrorBoundary, MenuSheet, pagePadding } from '../../components/ui';
 import type { PlayerMove } from '../draft';
-import { createListItems, getListItemKey, type TeamListItem } from '../list-items';
+import { createListItems, getDropMove, getListItemKey, type TeamListItem } from '../list-items';
 import { DraftPlayerRow } from './DraftPlayerRow';
 import { TeamHeader } from './TeamHeader';
-
-const DraggableList = lazy(() =>
-  import('./DraggableList').then((module) => ({ default: module.DraggableList })),
-);
 
 type DraftListProps = {
   matchday: Matchday;
@@ -58,13 +55,18 @@ export function DraftList({ matchday, ratings, teams, header, onMove }: DraftLis
     contentContainerStyle: { padding: pagePadding.padding },
   };
 
+  function handleReorder({ from, to }: { from: number; to: number }) {
+    const move = getDropMove(items, from, to);
+    if (move) onMove(move);
+  }
+
   return (
     <>
       {/* If the drag code can't load, players are still moved by tapping. */}
       <ErrorBoundary
         fallback={() => <FlatList {...listProps} renderItem={({ item }) => renderRow(item)} />}
       >
-        <DraggableList {...listProps} renderRow={renderRow} onMove={onMove} />
+        <DraggableList {...listProps} renderRow={renderRow} onReorder={handleReorder} />
       </ErrorBoundary>
       {selectedPlayer && (
         <MenuSheet

@@ -5,11 +5,8 @@ import { Gesture, GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList, {
   useReorderableDrag,
   type ReorderableListProps,
-  type ReorderableListReorderEvent,
 } from 'react-native-reorderable-list';
-import { Icon } from '../../components/ui';
-import type { PlayerMove } from '../draft';
-import { getDropMove, type TeamListItem } from '../list-items';
+import { Icon } from '../ui';
 
 /** Hidden from assistive technology, which uses the row's "Move to…". */
 function DragHandle() {
@@ -33,19 +30,13 @@ function DragHandle() {
   );
 }
 
-type DraggableListProps = Omit<ReorderableListProps<TeamListItem>, 'renderItem' | 'onReorder'> & {
-  renderRow: (item: TeamListItem, dragHandle: ReactNode) => ReactElement | null;
-  onMove: (move: PlayerMove) => void;
+type DraggableListProps<Item> = Omit<ReorderableListProps<Item>, 'renderItem'> & {
+  renderRow: (item: Item, dragHandle: ReactNode) => ReactElement | null;
 };
 
-export function DraggableList({ renderRow, onMove, ...list }: DraggableListProps) {
+export function DraggableList<Item>({ renderRow, ...list }: DraggableListProps<Item>) {
   // The horizontal offset leaves the swipe-back gesture to the navigator.
   const [panGesture] = useState(() => Gesture.Pan().activeOffsetX([-20, 20]).activeOffsetY([0, 0]));
-
-  function handleReorder({ from, to }: ReorderableListReorderEvent) {
-    const move = getDropMove(list.data, from, to);
-    if (move) onMove(move);
-  }
 
   return (
     <GestureHandlerRootView>
@@ -53,7 +44,6 @@ export function DraggableList({ renderRow, onMove, ...list }: DraggableListProps
         {...list}
         panGesture={panGesture}
         renderItem={({ item }) => renderRow(item, <DragHandle />)}
-        onReorder={handleReorder}
       />
     </GestureHandlerRootView>
   );
