@@ -4,7 +4,7 @@ const invisibleCharacters = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069
 // Left behind when an emoji is truncated. PostgreSQL rejects one in JSON.
 const loneSurrogates = /[\ud800-\udfff]/gu;
 
-/** Removes invisible characters, collapses whitespace to single spaces, and trims. */
+/** One line as the person meant it: no invisible characters, and single spaces. */
 export function normalizeLine(text: string) {
   return text
     .normalize('NFC')
@@ -14,12 +14,12 @@ export function normalizeLine(text: string) {
     .trim();
 }
 
-/** Drops case and accents, so that "sao paulo" matches "São_Paulo". */
-export function toSearchKey(text: string) {
+/** Text reduced for searching, so that "sao paulo" finds "São_Paulo". */
+export function searchable(text: string) {
   return normalizeLine(text.replaceAll('_', ' '))
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 }
 
-export const normalizeEmail = (email: string) => normalizeLine(email).toLowerCase();
+export const tidyEmail = (email: string) => normalizeLine(email).toLowerCase();

@@ -1,4 +1,4 @@
-import { getMonthInZone } from '@fullside/core';
+import { monthInZone } from '@fullside/core';
 import type { DuesGrid, Finances, LedgerEntry, Page, Payment } from '@fullside/core/wire';
 import sharp from 'sharp';
 import { createTestGroup, type TestMember } from './test-group';
@@ -13,7 +13,7 @@ export async function createDuesGroup(server: TestServer) {
   const path = `/groups/${group.id}`;
   await admin.patch(path, { monthlyDues: '20' });
 
-  const getCurrentMonth = () => getMonthInZone(server.clock.now(), timeZone);
+  const getCurrentMonth = () => monthInZone(server.clock.now(), timeZone);
 
   /** Submits a payment as `regular`. */
   const submitPayment = (fields: object = {}) =>

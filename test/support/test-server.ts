@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import {
   createMovableClock,
   dropDatabase,
@@ -52,7 +52,7 @@ export async function startTestServer({ webRoot }: { webRoot?: string } = {}) {
       sendRequest(url + path, method, body, headers),
 
     signUp(displayName: string) {
-      const localPart = toSearchKey(displayName).replace(/[^a-z]/g, '');
+      const localPart = searchable(displayName).replace(/[^a-z]/g, '');
       return signUp(url, inbox, `${localPart}${++userCount}@example.com`, displayName);
     },
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../refusals/refusal';
 import { getAttendeeIds } from '../results';
-import { listRsvpEntries } from '../spots';
+import { standingsOf } from '../spots';
 import { formatKickoff } from '../time';
 import type { MatchdaySheet } from '../wire';
 
@@ -17,7 +17,7 @@ export function selectRedundantId(sheet: MatchdaySheet, firstId: string, secondI
     throw new Refusal('merge_played_together', { kickoff });
   }
 
-  const answeredIds = listRsvpEntries(sheet).map(({ rsvp }) => rsvp.membershipId);
+  const answeredIds = standingsOf(sheet).map(({ rsvp }) => rsvp.membershipId);
   const keptId = attendeeIds[0] ?? answeredIds.find(isInPair);
   return keptId === firstId ? secondId : firstId;
 }

@@ -1,5 +1,5 @@
 import { limits } from '../limits';
-import { toSearchKey } from '../text';
+import { searchable } from '../text';
 import { isSameName } from './names';
 import { extractName, parsePastedLines, type PastedLine } from './pasted-lines';
 import { readTableNames } from './pasted-table';
@@ -18,7 +18,7 @@ const headingWord =
 const headingSyntax = /[:=]|```|\d[h/.-]\d|\d ?[ap]m\b/i;
 
 const isHeadingText = (text: string) =>
-  headingSyntax.test(text) || headingWord.test(toSearchKey(text));
+  headingSyntax.test(text) || headingWord.test(searchable(text));
 
 const hasName = ({ cells }: PastedLine) => cells.some(extractName);
 

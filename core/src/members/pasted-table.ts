@@ -1,11 +1,11 @@
-import { toSearchKey } from '../text';
+import { searchable } from '../text';
 import { extractName, type PastedLine } from './pasted-lines';
 
 const nameHeader = /^((full|first|given|player) ?)?names?$|^(players?|members?|nomes?|nombres?)$/;
 const surnameHeader = /^(last|family|sur) ?name$|^(apelido|sobrenome|apellidos?)$/;
 
 const findColumn = ({ cells }: PastedLine, header: RegExp) =>
-  cells.findIndex((cell) => header.test(toSearchKey(extractName(cell))));
+  cells.findIndex((cell) => header.test(searchable(extractName(cell))));
 
 const isMajority = <Item>(items: Item[], predicate: (item: Item) => unknown) =>
   items.filter(predicate).length > items.length / 2;

@@ -1,4 +1,4 @@
-import { findRsvpEntry, removeRsvp } from '../spots';
+import { standingOf, withoutRsvp } from '../spots';
 import { toMs } from '../time';
 import type { MatchdaySheet } from '../wire';
 
@@ -8,13 +8,13 @@ export function removeFromRoster(sheet: MatchdaySheet, membershipId: string): Ma
     ...team,
     players: team.players.filter((player) => player.membershipId !== membershipId),
   }));
-  return { ...removeRsvp(sheet, membershipId), teams };
+  return { ...withoutRsvp(sheet, membershipId), teams };
 }
 
 /** Frees the spot of a member who leaves the group. A team sheet past its kickoff is history. */
 export function releaseSpot(sheet: MatchdaySheet, membershipId: string, now: Date) {
-  const isConfirmed = findRsvpEntry(sheet, membershipId)?.status === 'in';
-  if (sheet.state === 'open' || !isConfirmed) return removeRsvp(sheet, membershipId);
+  const isConfirmed = standingOf(sheet, membershipId)?.status === 'in';
+  if (sheet.state === 'open' || !isConfirmed) return withoutRsvp(sheet, membershipId);
 
   const isUpcoming = sheet.state === 'locked' && toMs(now) < toMs(sheet.startsAt);
   return isUpcoming ? removeFromRoster(sheet, membershipId) : sheet;

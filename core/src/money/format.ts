@@ -1,10 +1,10 @@
-import { getCurrencyDigits } from './units';
+import { currencyDigits } from './units';
 
 // Constructing a NumberFormat is slow on Hermes, and a table formats many cells.
 const formatters = new Map<string, Intl.NumberFormat>();
 
 function getFormatter(currency: string) {
-  const digitCount = getCurrencyDigits(currency);
+  const digitCount = currencyDigits(currency);
   const formatter =
     formatters.get(currency) ??
     new Intl.NumberFormat('en', {

@@ -1,7 +1,7 @@
 import { limits } from '../limits';
 import { Refusal } from '../refusals/refusal';
 import { normalizeLine } from '../text';
-import { getCurrencyDigits } from './units';
+import { currencyDigits } from './units';
 
 /** Digits, or digit groups with one kind of separator. Groups of two are India's "1,23,456". */
 const integerPattern = /^\d*$|^[1-9]\d{0,2}([.,' ])(?:(?:\d{3}\1)*|(?:\d{2}\1)*)\d{3}$/;
@@ -39,7 +39,7 @@ function findDecimalSeparator(amount: string, digitCount: number) {
  * valid. Throws a `Refusal` that names the problem.
  */
 export function parseAmount(text: string, currency: string) {
-  const digitCount = getCurrencyDigits(currency);
+  const digitCount = currencyDigits(currency);
   const amount = normalizeAmount(text, currency);
   if (/^[-\u2212]/.test(amount)) throw new Refusal('amount_negative');
 

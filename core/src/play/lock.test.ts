@@ -1,7 +1,7 @@
 import { applyActions, applyAnswers, createConfirmedSheet, createTeams } from '@fullside/test';
 import { expect, test } from 'vitest';
 import { Refusal } from '../refusals/refusal';
-import { findRsvpEntry } from '../spots';
+import { standingOf } from '../spots';
 
 const rosters = ['AB', 'CD'];
 const sheet = createConfirmedSheet(rosters);
@@ -33,7 +33,7 @@ test('allowStale keeps the teams although the confirmed list changed', () => {
 test('allowStale confirms a player on the teams who has answered Out', () => {
   const changed = applyAnswers(sheet, 'out', ['A']);
 
-  expect(findRsvpEntry(lockTeams(changed, { teams, allowStale: true }), 'A').status).toBe('in');
+  expect(standingOf(lockTeams(changed, { teams, allowStale: true }), 'A').status).toBe('in');
 });
 
 test('the teams may leave out a confirmed player who is in confirmedIds', () => {

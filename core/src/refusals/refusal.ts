@@ -9,7 +9,7 @@ import { playRefusals } from './play';
 import { rsvpRefusals } from './rsvps';
 import { tournamentRefusals } from './tournaments';
 
-/** Maps each error code to [HTTP status, text]. The app's texts load from here too. */
+/** Every way Fullside says no: code → [HTTP status, text]. The app's texts load from here too. */
 export const refusals = {
   ...accessRefusals,
   ...awardRefusals,
@@ -26,7 +26,7 @@ export const refusals = {
 export type RefusalCode = keyof typeof refusals;
 export type RefusalParams = Record<string, string | number>;
 
-/** An expected error with a user-facing message. Rules throw it in the app and on the server. */
+/** A rule said no. Thrown by the rules on the phone and on the server alike. */
 export class Refusal extends Error {
   readonly code: RefusalCode;
   readonly status: number;

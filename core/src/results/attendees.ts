@@ -1,4 +1,4 @@
-import { listRsvpEntries } from '../spots';
+import { standingsOf } from '../spots';
 import type { MatchdaySheet } from '../wire';
 
 /** Maps each attendee's id to their team on the final team sheet, or else in their last lineup. */
@@ -10,7 +10,7 @@ export function getAttendeeTeamIds(sheet: MatchdaySheet) {
   for (const team of sheet.teams) {
     for (const { membershipId } of team.players) teamIds.set(membershipId, team.id);
   }
-  for (const { rsvp } of listRsvpEntries(sheet)) {
+  for (const { rsvp } of standingsOf(sheet)) {
     if (rsvp.noShow) teamIds.delete(rsvp.membershipId);
   }
   return teamIds;

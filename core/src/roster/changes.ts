@@ -1,12 +1,5 @@
 import { Refusal } from '../refusals/refusal';
-import {
-  confirmPlayer,
-  findPlayer,
-  createRsvp,
-  findRsvpEntry,
-  updateRsvp,
-  removeRsvp,
-} from '../spots';
+import { confirmPlayer, findPlayer, newRsvp, standingOf, updateRsvp, withoutRsvp } from '../spots';
 import type { MatchdaySheet, RosterChange } from '../wire';
 import { removeFromAllLineups, syncLiveLineup } from './lineups';
 import { findPlayerTeam, isRosterEditable } from './queries';
@@ -53,17 +46,17 @@ function assignPlayer(
 }
 
 function removePlayer(sheet: MatchdaySheet, membershipId: string, origin: ChangeOrigin) {
-  const entry = findRsvpEntry(sheet, membershipId);
-  if (entry?.status !== 'in') throw new Refusal('not_confirmed');
+  const standing = standingOf(sheet, membershipId);
+  if (standing?.status !== 'in') throw new Refusal('not_confirmed');
 
   const answer = createAdminAnswer(membershipId, origin);
-  const rsvp = { ...createRsvp(sheet, answer, origin.now), noShow: entry.rsvp.noShow };
-  const declined = { ...removeRsvp(sheet, membershipId), out: [...sheet.out, rsvp] };
+  const rsvp = { ...newRsvp(sheet, answer, origin.now), noShow: standing.rsvp.noShow };
+  const declined = { ...withoutRsvp(sheet, membershipId), out: [...sheet.out, rsvp] };
   return setTeam(declined, membershipId, null);
 }
 
 function setNoShow(sheet: MatchdaySheet, membershipId: string, noShow: boolean) {
-  if (findRsvpEntry(sheet, membershipId)?.status !== 'in') throw new Refusal('not_confirmed');
+  if (standingOf(sheet, membershipId)?.status !== 'in') throw new Refusal('not_confirmed');
   const marked = updateRsvp(sheet, membershipId, { noShow });
   return noShow ? removeFromAllLineups(marked, membershipId) : syncLiveLineup(marked, membershipId);
 }
@@ -100,7 +93,7 @@ export function applyRosterChange(
 /** Sets `cantCome` for a confirmed or waitlisted player, who keeps their team and position. */
 export function applyCantCome(sheet: MatchdaySheet, membershipId: string, cantCome: boolean) {
   requireEditableRoster(sheet);
-  const entry = findRsvpEntry(sheet, membershipId);
-  if (!entry || entry.status === 'out') throw new Refusal('not_confirmed');
+  const standing = standingOf(sheet, membershipId);
+  if (!standing || standing.status === 'out') throw new Refusal('not_confirmed');
   return updateRsvp(sheet, membershipId, { cantCome });
 }

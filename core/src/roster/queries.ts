@@ -1,4 +1,4 @@
-import { findRsvpEntry } from '../spots';
+import { standingOf } from '../spots';
 import type { MatchdaySheet, Team } from '../wire';
 
 type TeamSheet = Pick<MatchdaySheet, 'state' | 'teams'>;
@@ -33,7 +33,7 @@ export function listSubstitutes(sheet: MatchdaySheet) {
 
   function getSortKey({ membershipId }: { membershipId: string }) {
     if (queuedIds.includes(membershipId)) return queuedIds.indexOf(membershipId);
-    const hasDeclined = findRsvpEntry(sheet, membershipId) !== undefined;
+    const hasDeclined = standingOf(sheet, membershipId) !== undefined;
     return hasDeclined ? queuedIds.length + 1 : queuedIds.length;
   }
 

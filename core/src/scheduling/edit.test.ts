@@ -2,7 +2,7 @@ import { applyAnswers, createOpenSheet, getMembershipIds } from '@fullside/test'
 import { addHours } from 'date-fns';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { listSpotMoves } from '../spots';
+import { spotMovesBetween } from '../spots';
 import { applyMatchdayEdit, previewMatchdayEdit } from './edit';
 
 const now = new Date('2027-01-08T12:00Z');
@@ -28,7 +28,7 @@ describe('for any edit', () => {
 
   test('the preview names exactly the players that saving moves', () => {
     assertProperty((sheet, changes) => {
-      const expected = listSpotMoves(sheet, applyMatchdayEdit(sheet, changes, now));
+      const expected = spotMovesBetween(sheet, applyMatchdayEdit(sheet, changes, now));
       expect(previewMatchdayEdit(sheet, changes, now)).toEqual(expected);
     });
   });

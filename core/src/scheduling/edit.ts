@@ -1,5 +1,5 @@
 import { Refusal } from '../refusals/refusal';
-import { settleSpots, listSpotMoves } from '../spots';
+import { settleSpots, spotMovesBetween } from '../spots';
 import { toWallTime } from '../time';
 import type { MatchdayDetails, MatchdaySheet, Rsvp } from '../wire';
 import { isMatchdayOverdue, validateKickoff } from './kickoff';
@@ -62,7 +62,7 @@ export function previewMatchdayEdit(
 ) {
   if (sheet.state !== 'open') return [];
   const settled = settleSpots(sheet, now);
-  return listSpotMoves(settled, settleSpots({ ...settled, ...changes }, now));
+  return spotMovesBetween(settled, settleSpots({ ...settled, ...changes }, now));
 }
 
 /** Idempotent: a second cancellation keeps the first one's reason. */

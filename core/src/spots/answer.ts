@@ -1,7 +1,7 @@
 import { Refusal } from '../refusals/refusal';
 import type { MatchdaySheet, Rsvp } from '../wire';
 import { settleSpots } from './settle';
-import { findPlayer, findRsvpEntry, listRsvpEntries } from './selectors';
+import { findPlayer, standingOf, standingsOf } from './standing';
 
 export type Answer = {
   membershipId: string;
@@ -10,7 +10,10 @@ export type Answer = {
   answeredBy: string | null;
 };
 
-export function removeRsvp<Sheet extends MatchdaySheet>(sheet: Sheet, membershipId: string): Sheet {
+export function withoutRsvp<Sheet extends MatchdaySheet>(
+  sheet: Sheet,
+  membershipId: string,
+): Sheet {
   const others = (list: Rsvp[]) => list.filter((rsvp) => rsvp.membershipId !== membershipId);
   const { confirmed, waitlist, out } = sheet;
   return { ...sheet, confirmed: others(confirmed), waitlist: others(waitlist), out: others(out) };
@@ -32,12 +35,12 @@ export function updateRsvp<Sheet extends MatchdaySheet>(
   };
 }
 
-/** An RSVP whose `answerOrder` follows that of every other RSVP on `sheet`. */
-export function createRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, now: Date): Rsvp {
+/** A fresh answer at the back of the line. */
+export function newRsvp(sheet: MatchdaySheet, answer: Omit<Answer, 'status'>, now: Date): Rsvp {
   return {
     membershipId: answer.membershipId,
     respondedAt: now.toISOString(),
-    answerOrder: 1 + Math.max(0, ...listRsvpEntries(sheet).map(({ rsvp }) => rsvp.answerOrder)),
+    answerOrder: 1 + Math.max(0, ...standingsOf(sheet).map(({ rsvp }) => rsvp.answerOrder)),
     answeredBy: answer.answeredBy,
     checkedInAt: null,
     cantCome: false,
@@ -51,10 +54,10 @@ export function confirmPlayer<Sheet extends MatchdaySheet>(
   answer: Omit<Answer, 'status'>,
   now: Date,
 ): Sheet {
-  const entry = findRsvpEntry(sheet, answer.membershipId);
-  if (entry?.status === 'in') return sheet;
-  const rsvp = entry?.status === 'waitlist' ? entry.rsvp : createRsvp(sheet, answer, now);
-  return { ...removeRsvp(sheet, answer.membershipId), confirmed: [...sheet.confirmed, rsvp] };
+  const standing = standingOf(sheet, answer.membershipId);
+  if (standing?.status === 'in') return sheet;
+  const rsvp = standing?.status === 'waitlist' ? standing.rsvp : newRsvp(sheet, answer, now);
+  return { ...withoutRsvp(sheet, answer.membershipId), confirmed: [...sheet.confirmed, rsvp] };
 }
 
 /** An In is appended to the waitlist, and `settleSpots` confirms it if it is eligible. */
@@ -67,10 +70,10 @@ export function applyAnswer<Sheet extends MatchdaySheet>(
   if (sheet.state !== 'open') throw new Refusal('rsvp_closed');
 
   const settled = settleSpots(sheet, now);
-  const current = findRsvpEntry(settled, answer.membershipId)?.status;
+  const current = standingOf(settled, answer.membershipId)?.status;
   if (current && (current === 'out') === (answer.status === 'out')) return settled;
 
-  const rest = removeRsvp(settled, answer.membershipId);
+  const rest = withoutRsvp(settled, answer.membershipId);
   const list = answer.status === 'in' ? 'waitlist' : 'out';
-  return settleSpots({ ...rest, [list]: [...rest[list], createRsvp(settled, answer, now)] }, now);
+  return settleSpots({ ...rest, [list]: [...rest[list], newRsvp(settled, answer, now)] }, now);
 }

@@ -3,7 +3,7 @@ import { Refusal } from '../refusals/refusal';
 import { formatKickoff } from '../time';
 import type { MatchdaySheet } from '../wire';
 import { updateRsvp } from './answer';
-import { findRsvpEntry } from './selectors';
+import { standingOf } from './standing';
 
 const minutesAfterKickoff = 30;
 
@@ -36,9 +36,9 @@ export function applyCheckIn(
   now: Date,
 ) {
   requireOpenCheckIn(sheet, now);
-  const entry = findRsvpEntry(sheet, membershipId);
-  if (entry?.status !== 'in') throw new Refusal('not_confirmed');
+  const standing = standingOf(sheet, membershipId);
+  if (standing?.status !== 'in') throw new Refusal('not_confirmed');
 
-  const checkedInAt = checkedIn ? (entry.rsvp.checkedInAt ?? now.toISOString()) : null;
+  const checkedInAt = checkedIn ? (standing.rsvp.checkedInAt ?? now.toISOString()) : null;
   return updateRsvp(sheet, membershipId, { checkedInAt });
 }

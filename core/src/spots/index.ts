@@ -3,4 +3,4 @@ export * from './check-in';
 export * from './moves';
 export * from './reminders';
 export * from './settle';
-export * from './selectors';
+export * from './standing';

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyMatchdayEdit } from '../scheduling';
-import { removeRsvp } from './answer';
+import { withoutRsvp } from './answer';
 import { settleSpots } from './settle';
 
 const playerId = fc.constantFrom(...'ABCDEFGH');
@@ -28,7 +28,7 @@ function applyCommand(sheet, { type, id, hours, isRegular, spotLimit }, now) {
     case 'out':
       return applyAnswers(sheet, type, [id], now);
     case 'remove':
-      return removeRsvp(sheet, id);
+      return withoutRsvp(sheet, id);
     case 'flag':
       return {
         ...sheet,

@@ -1,35 +1,33 @@
 import type { SpotMoveKind } from '../vocabulary';
-import { listRsvpEntries, type SpotLists, type RsvpEntry } from './selectors';
+import { standingsOf, type SpotLists, type Standing } from './standing';
 
 export type SpotMove = { membershipId: string; kind: SpotMoveKind };
 
-const moveKindsByStatus = { in: 'in', waitlist: 'waitlisted', out: 'out' } as const;
+const arrivals = { in: 'in', waitlist: 'waitlisted', out: 'out' } as const;
 
-function listMoveKinds(previous: RsvpEntry | undefined, current: RsvpEntry) {
+function movesOfPlayer(was: Standing | undefined, is: Standing) {
   const kinds: SpotMoveKind[] = [];
-  if (previous?.status === 'waitlist' && current.status === 'in') kinds.push('promoted');
-  else if (previous?.status === 'in' && current.status === 'waitlist') kinds.push('demoted');
-  else if (previous?.status !== current.status) kinds.push(moveKindsByStatus[current.status]);
+  if (was?.status === 'waitlist' && is.status === 'in') kinds.push('promoted');
+  else if (was?.status === 'in' && is.status === 'waitlist') kinds.push('demoted');
+  else if (was?.status !== is.status) kinds.push(arrivals[is.status]);
 
-  if (current.rsvp.checkedInAt && !previous?.rsvp.checkedInAt) kinds.push('checked_in');
-  if (current.rsvp.cantCome && !previous?.rsvp.cantCome) kinds.push('cant_come');
-  if (current.rsvp.noShow && !previous?.rsvp.noShow) kinds.push('no_show');
+  if (is.rsvp.checkedInAt && !was?.rsvp.checkedInAt) kinds.push('checked_in');
+  if (is.rsvp.cantCome && !was?.rsvp.cantCome) kinds.push('cant_come');
+  if (is.rsvp.noShow && !was?.rsvp.noShow) kinds.push('no_show');
   return kinds;
 }
 
-/** The RSVP changes between `before` and `after`, for the log, notices and edit previews. */
-export function listSpotMoves(before: SpotLists, after: SpotLists): SpotMove[] {
-  const previousEntries = new Map(
-    listRsvpEntries(before).map((previous) => [previous.rsvp.membershipId, previous]),
-  );
+/** Who moved between two versions of the lists. The log, notices and edit previews read this. */
+export function spotMovesBetween(before: SpotLists, after: SpotLists): SpotMove[] {
+  const earlier = new Map(standingsOf(before).map((was) => [was.rsvp.membershipId, was]));
   const moves: SpotMove[] = [];
-  for (const current of listRsvpEntries(after)) {
-    const { membershipId } = current.rsvp;
-    for (const kind of listMoveKinds(previousEntries.get(membershipId), current))
+  for (const is of standingsOf(after)) {
+    const { membershipId } = is.rsvp;
+    for (const kind of movesOfPlayer(earlier.get(membershipId), is))
       moves.push({ membershipId, kind });
-    previousEntries.delete(membershipId);
+    earlier.delete(membershipId);
   }
-  for (const membershipId of previousEntries.keys()) moves.push({ membershipId, kind: 'removed' });
-  // A promotion is sorted after the drop-out that caused it.
+  for (const membershipId of earlier.keys()) moves.push({ membershipId, kind: 'removed' });
+  // A promotion reads after the drop-out that caused it.
   return moves.sort((a, b) => Number(a.kind === 'promoted') - Number(b.kind === 'promoted'));
 }

@@ -1,8 +1,8 @@
 import { subHours } from 'date-fns/subHours';
 import { addCalendarDays, fromWallTime, toWallTime, type Instant } from '../time';
 import type { MatchdaySheet } from '../wire';
-import { getPriorityEnd } from './settle';
-import { listUnansweredPlayers } from './selectors';
+import { priorityUntil } from './settle';
+import { silentPlayers } from './standing';
 
 const quietHours = { start: '22:00', end: '08:00' };
 // Two hours before `quietHours.start`, so that a short outage does not drop a reminder.
@@ -28,11 +28,11 @@ function getReminderTime(deadline: Date, leadHours: number, timeZone: string) {
 
 /** The regulars without an answer whose priority reminder is due at `now`, and their deadline. */
 export function findPriorityReminder(sheet: MatchdaySheet, now: Date) {
-  const deadline = getPriorityEnd(sheet, now);
+  const deadline = priorityUntil(sheet, now);
   if (!deadline || sheet.state !== 'open' || isQuietHours(now, sheet.timeZone)) return null;
   if (now < getReminderTime(deadline, priorityLeadHours, sheet.timeZone)) return null;
 
-  const regulars = listUnansweredPlayers(sheet).filter((player) => player.isRegular);
+  const regulars = silentPlayers(sheet).filter((player) => player.isRegular);
   return { deadline, recipientIds: regulars.map((player) => player.membershipId) };
 }
 

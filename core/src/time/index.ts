@@ -6,7 +6,7 @@ import { format } from 'date-fns/format';
 /** A point in time: a Date, or the ISO string that the wire carries. */
 export type Instant = Date | string;
 
-/** A local date and time without a zone: `2027-03-23` and `20:00`. */
+/** What a calendar and a clock show in some zone: `2027-03-23` and `20:00`. */
 export type WallTime = { date: string; time: string };
 
 export const toMs = (instant: Instant) => new Date(instant).getTime();
@@ -19,7 +19,7 @@ export function formatInZone(instant: Instant, timeZone: string, pattern: string
 export const formatKickoff = (instant: Instant, timeZone: string) =>
   formatInZone(instant, timeZone, 'EEE d MMM, HH:mm');
 
-export const getMonthInZone = (instant: Instant, timeZone: string) =>
+export const monthInZone = (instant: Instant, timeZone: string) =>
   formatInZone(instant, timeZone, 'yyyy-MM');
 
 export function toWallTime(instant: Instant, timeZone: string): WallTime {
@@ -35,8 +35,8 @@ export function fromWallTime({ date, time }: WallTime, timeZone: string): Date |
   const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
   const instant = new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime());
   if (Number.isNaN(instant.getTime())) return null;
-  const roundTrip = toWallTime(instant, timeZone);
-  return roundTrip.date === date && roundTrip.time === time ? instant : null;
+  const shown = toWallTime(instant, timeZone);
+  return shown.date === date && shown.time === time ? instant : null;
 }
 
 /** Formats a calendar date (`2027-07-01`) or month (`2027-07`), which no zone may shift. */

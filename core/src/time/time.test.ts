@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addCalendarDays, formatCalendarDate, fromWallTime, getMonthInZone } from '.';
+import { addCalendarDays, formatCalendarDate, fromWallTime, monthInZone } from '.';
 
 test('20:00 in Lisbon follows the March clock change', () => {
   const at = (date) => fromWallTime({ date, time: '20:00' }, 'Europe/Lisbon').toISOString();
@@ -14,7 +14,7 @@ test('a time that the clocks skip, or a day that the month lacks, is no instant'
 });
 
 test("a month is the group's month", () => {
-  expect(getMonthInZone('2027-04-01T01:00Z', 'America/Sao_Paulo')).toBe('2027-03');
+  expect(monthInZone('2027-04-01T01:00Z', 'America/Sao_Paulo')).toBe('2027-03');
 });
 
 test('a calendar date never shifts', () => {

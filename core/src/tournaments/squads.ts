@@ -1,16 +1,15 @@
 import { limits } from '../limits';
 import { Refusal } from '../refusals/refusal';
-import { toSearchKey } from '../text';
+import { searchable } from '../text';
 import { teamColors } from '../vocabulary';
 import type { MatchdaySheet, NewTournament, Team } from '../wire';
 import { getUnplayedPairings, type TournamentSheet } from './sheet-games';
 
 /** Refuses a repeated name, a squad without players, or a player who is listed twice. */
 export function assertValidSquads(squads: NewTournament['teams']) {
-  const names = squads.map(({ name }) => toSearchKey(name));
+  const names = squads.map(({ name }) => searchable(name));
   for (const [index, { name, membershipIds }] of squads.entries()) {
-    if (names.indexOf(toSearchKey(name)) < index)
-      throw new Refusal('squad_name_repeated', { name });
+    if (names.indexOf(searchable(name)) < index) throw new Refusal('squad_name_repeated', { name });
     if (membershipIds.length === 0) throw new Refusal('squad_empty', { name });
   }
   const playerIds = squads.flatMap(({ membershipIds }) => membershipIds);

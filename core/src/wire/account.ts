@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { normalizeEmail } from '../text';
+import { tidyEmail } from '../text';
 import { Id, Instant, name } from './fields';
 
 const email = z
   .string()
-  .overwrite(normalizeEmail)
+  .overwrite(tidyEmail)
   .max(limits.emailLength)
   .regex(z.regexes.html5Email, "isn't an e-mail address");
 

@@ -2,27 +2,27 @@ import { z } from 'zod';
 import { limits, type Range } from '../limits';
 import { normalizeLine } from '../text';
 
-// Ids are compared as strings, so input is lowercased to match PostgreSQL's output.
+// Ids are compared as strings, so those that come in take PostgreSQL's lower case.
 export const id = z.guid().toLowerCase();
 export const instant = z.iso
   .datetime({ offset: true })
   .regex(/^(19|2)/, 'must be in the years 1900 to 2999');
 
-/** For responses: ids and instants that the server produced are not validated again. */
+/** Ids and instants that the server wrote need no second look on the way out. */
 export const Id = z.string().meta({ format: 'uuid' });
 export const Instant = z.string().meta({ format: 'date-time' });
 
 export const IdParams = z.object({ id });
 
-export function integerInRange({ min, max }: Range) {
+export function wholeNumber({ min, max }: Range) {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.int({ error }).min(min, { error }).max(max, { error });
 }
 
-const formatLengthError = (max: number) => `can be ${max.toLocaleString('en')} characters at most`;
+const tooLong = (max: number) => `can be ${max.toLocaleString('en')} characters at most`;
 
 export const optionalLine = (max: number) =>
-  z.string().overwrite(normalizeLine).max(max, formatLengthError(max));
+  z.string().overwrite(normalizeLine).max(max, tooLong(max));
 
 export const line = (max: number) => optionalLine(max).min(1, "can't be empty");
 
@@ -30,7 +30,7 @@ export const paragraphs = (max: number) =>
   z
     .string()
     .overwrite((text) => text.replace(/\r\n?/g, '\n').replaceAll('\0', '').trim())
-    .max(max, formatLengthError(max));
+    .max(max, tooLong(max));
 
 export const name = line(limits.nameLength);
 

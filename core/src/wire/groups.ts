@@ -3,7 +3,7 @@ import { limits } from '../limits';
 import { normalizeInviteCode, normalizeTimeZone } from '../members';
 import { findCurrency } from '../money';
 import { roles } from '../vocabulary';
-import { Id, id, Instant, line, name, paragraphs, integerInRange } from './fields';
+import { Id, id, Instant, line, name, paragraphs, wholeNumber } from './fields';
 
 /** The signed-in user, as a member of the group in question. */
 export const Viewer = z.object({ membershipId: Id, role: z.enum(roles) });
@@ -45,9 +45,9 @@ export type NewGroup = z.infer<typeof NewGroup>;
 
 export const GroupChanges = NewGroup.extend({
   checkInEnabled: z.boolean(),
-  checkInWindowMin: integerInRange(limits.checkInWindowMin),
-  defaultSpotLimit: integerInRange(limits.spotLimit),
-  priorityWindowHours: integerInRange(limits.priorityWindowHours),
+  checkInWindowMin: wholeNumber(limits.checkInWindowMin),
+  defaultSpotLimit: wholeNumber(limits.spotLimit),
+  priorityWindowHours: wholeNumber(limits.priorityWindowHours),
   monthlyDues: line(40).describe('A decimal string. 0 means no dues.'),
   rules: paragraphs(limits.rulesLength),
 }).partial();

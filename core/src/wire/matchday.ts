@@ -24,7 +24,7 @@ export type Player = z.infer<typeof Player>;
 export const Rsvp = z.object({
   membershipId: Id,
   respondedAt: Instant,
-  answerOrder: z.number().describe("A sequence number, assigned under the matchday's lock."),
+  answerOrder: z.number().describe("The answer's place in line, taken under the matchday's lock."),
   answeredBy: Id.nullable().describe('The admin who answered for this player.'),
   checkedInAt: Instant.nullable(),
   cantCome: z.boolean().describe('Told the admins so after the teams were locked.'),
@@ -138,5 +138,5 @@ export const Matchday = z.object({
 });
 export type Matchday = z.infer<typeof Matchday>;
 
-/** A `Matchday` without `viewer`. Each rule takes one and returns the updated one. */
+/** A matchday apart from who is looking at it. The rules take one and return the next. */
 export type MatchdaySheet = Omit<Matchday, 'viewer'>;

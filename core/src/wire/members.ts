@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { roles } from '../vocabulary';
-import { Id, id, IdParams, Instant, name, integerInRange } from './fields';
+import { Id, id, IdParams, Instant, name, wholeNumber } from './fields';
 import { Group } from './groups';
 import { Matchday } from './matchday';
 
@@ -29,7 +29,7 @@ export const MembershipChanges = z
   .object({
     role: z.enum(roles),
     isRegular: z.boolean(),
-    skill: integerInRange(limits.skill),
+    skill: wholeNumber(limits.skill),
     displayName: name.describe('Only for a player without an account.'),
   })
   .partial();

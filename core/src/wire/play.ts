@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { eventTypes, teamColors } from '../vocabulary';
-import { Id, id, instant, name, optionalBody, integerInRange } from './fields';
+import { Id, id, instant, name, optionalBody, wholeNumber } from './fields';
 
 const queued = z
   .boolean()
@@ -69,7 +69,7 @@ const EventFields = z.object({
   playerId: id.nullish(),
   teamId: id.optional().describe("The player's team. Required without `playerId`."),
   assistId: id.nullish(),
-  minute: integerInRange(limits.eventMinute).nullish(),
+  minute: wholeNumber(limits.eventMinute).nullish(),
 });
 
 export const EventParams = z.object({ id, eventId: id });

@@ -1,15 +1,12 @@
 import { z } from 'zod';
 import { limits } from '../limits';
 import { spotMoves } from '../vocabulary';
-import { Id, id, Instant, name, optionalBody, integerInRange } from './fields';
+import { Id, id, Instant, name, optionalBody, wholeNumber } from './fields';
 
 export const RsvpBody = z.object({
   status: z.enum(['in', 'out']),
   membershipId: id.optional().describe('For an admin who answers for someone else.'),
-  queued: z
-    .boolean()
-    .optional()
-    .describe('Sent from the offline queue: a full game answers 409 `spots_full`.'),
+  queued: z.boolean().optional().describe('Answered offline, so a full game is news: 409.'),
 });
 export type RsvpBody = z.infer<typeof RsvpBody>;
 
@@ -24,7 +21,7 @@ export type CantComeBody = z.infer<typeof CantComeBody>;
 
 export const NewGuest = z.object({
   name,
-  skill: integerInRange(limits.skill).optional(),
+  skill: wholeNumber(limits.skill).optional(),
   teamId: id.optional().describe('After lock: the team that the guest joins.'),
   replacesId: id.optional().describe('After lock: the player whom the guest replaces.'),
 });

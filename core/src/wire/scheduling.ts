@@ -9,16 +9,16 @@ import {
   optionalBody,
   optionalLine,
   pageOf,
-  integerInRange,
+  wholeNumber,
 } from './fields';
 import { Matchday } from './matchday';
 
 const MatchdayDetails = z.object({
   startsAt: instant,
   venue: line(limits.venueLength),
-  spotLimit: integerInRange(limits.spotLimit),
-  teamCount: integerInRange(limits.teamCount),
-  matchLengthMin: integerInRange(limits.matchLengthMin),
+  spotLimit: wholeNumber(limits.spotLimit),
+  teamCount: wholeNumber(limits.teamCount),
+  matchLengthMin: wholeNumber(limits.matchLengthMin),
 });
 export type MatchdayDetails = z.infer<typeof MatchdayDetails>;
 

@@ -1,4 +1,4 @@
-import { getMonthInZone, toWallTime } from '@fullside/core';
+import { monthInZone, toWallTime } from '@fullside/core';
 import type { SeedGroup, SeedPlayer, SeedTarget } from './players';
 
 export const monthlyDues = '20.00';
@@ -10,7 +10,7 @@ export async function recordMonthlyFinances(
   payers: SeedPlayer[],
 ) {
   const { id, admin, timeZone } = group;
-  const month = getMonthInZone(clock.now(), timeZone);
+  const month = monthInZone(clock.now(), timeZone);
   const { date } = toWallTime(clock.now(), timeZone);
 
   for (const { membershipId } of payers) {

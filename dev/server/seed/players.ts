@@ -1,4 +1,4 @@
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import type { Group, Membership } from '@fullside/core/wire';
 import { signUp, type Client } from '../client';
 import type { MovableClock } from '../stand-ins/clock';
@@ -25,7 +25,7 @@ export type PlayerProfile = {
 };
 
 function signUpPlayer({ url, inbox }: SeedTarget, name: string) {
-  const [firstName] = toSearchKey(name).split(' ');
+  const [firstName] = searchable(name).split(' ');
   return signUp(url, inbox, `${firstName}@example.com`, name);
 }
 

@@ -1,4 +1,4 @@
-import { getMonthInZone } from '@fullside/core';
+import { monthInZone } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { addHours, subHours } from 'date-fns';
 import { createPhotoForm } from '../client';
@@ -84,7 +84,7 @@ export async function seedSampleGroup(target: SeedTarget) {
   const openMatchdayId = await openNextMatchday(target, group, now);
 
   target.clock.set(now);
-  const month = getMonthInZone(now, group.timeZone);
+  const month = monthInZone(now, group.timeZone);
   await recordMonthlyFinances(target, group, group.players.slice(3, regularCount));
   await group.players[2]?.client?.post(`/groups/${group.id}/payments`, {
     month,

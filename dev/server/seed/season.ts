@@ -2,7 +2,7 @@ import {
   addCalendarDays,
   createRandom,
   fromWallTime,
-  getMonthInZone,
+  monthInZone,
   shuffleItems,
 } from '@fullside/core';
 import type { Matchday, Tournament } from '@fullside/core/wire';
@@ -49,14 +49,14 @@ export async function playSeason(
 ) {
   const random = createRandom(7);
   const regulars = group.players.filter(({ isRegular }) => isRegular);
-  const settledMonths = new Set([getMonthInZone(now, group.timeZone)]);
+  const settledMonths = new Set([monthInZone(now, group.timeZone)]);
   const matchdays: Matchday[] = [];
 
   for (let index = 0; index < weekCount; index++) {
     const kickoff = getKickoff(now, index + 1 - weekCount);
     target.clock.set(subDays(kickoff, 5));
     await purchasePro(group);
-    const month = getMonthInZone(target.clock.now(), group.timeZone);
+    const month = monthInZone(target.clock.now(), group.timeZone);
     if (!settledMonths.has(month)) {
       await group.admin.patch(`/groups/${group.id}`, { monthlyDues });
       await recordMonthlyFinances(target, group, regulars);

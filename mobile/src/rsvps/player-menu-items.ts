@@ -1,4 +1,4 @@
-import { findPlayerTeam, getLockedTeams, isCheckInOpen, findRsvpEntry } from '@fullside/core';
+import { findPlayerTeam, getLockedTeams, isCheckInOpen, standingOf } from '@fullside/core';
 import type { Matchday, Player } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation, type MenuItem } from '../components/ui';
@@ -35,10 +35,10 @@ export function useCheckInItems(
 ): MenuItem[] {
   const { t } = useTranslation();
   const checkIn = useMatchdayMutation(matchday.id, setCheckIn);
-  const entry = findRsvpEntry(matchday, membershipId);
-  if (entry?.status !== 'in' || entry.rsvp.noShow || !isCheckInOpen(matchday, now)) return [];
+  const standing = standingOf(matchday, membershipId);
+  if (standing?.status !== 'in' || standing.rsvp.noShow || !isCheckInOpen(matchday, now)) return [];
 
-  const isCheckedIn = entry.rsvp.checkedInAt !== null;
+  const isCheckedIn = standing.rsvp.checkedInAt !== null;
   return [
     {
       title: t(isCheckedIn ? 'rsvps.player.undoCheckIn' : 'rsvps.checkIn'),
@@ -68,7 +68,7 @@ export function useNoShowItems(
 ): MenuItem[] {
   const { t } = useTranslation();
   const roster = useMatchdayMutation(matchday.id, changeRoster);
-  const entry = findRsvpEntry(matchday, membershipId);
+  const standing = standingOf(matchday, membershipId);
   const setNoShow = (noShow: boolean) => roster.mutate({ type: 'noShow', membershipId, noShow });
 
   async function markNoShow() {
@@ -85,8 +85,8 @@ export function useNoShowItems(
     if (confirmed) setNoShow(true);
   }
 
-  if (matchday.state === 'open' || entry?.status !== 'in') return [];
-  if (entry.rsvp.noShow)
+  if (matchday.state === 'open' || standing?.status !== 'in') return [];
+  if (standing.rsvp.noShow)
     return [
       {
         title: t('rsvps.player.undoNoShow'),
@@ -125,7 +125,7 @@ export function useRemoveItems(
   }
 
   const isOnRoster =
-    matchday.state !== 'open' && findRsvpEntry(matchday, membershipId)?.status === 'in';
+    matchday.state !== 'open' && standingOf(matchday, membershipId)?.status === 'in';
   if (!isGuest && !isOnRoster) return [];
   return [
     {

@@ -4,7 +4,7 @@ import {
   getDisplayName,
   getLockedTeams,
   listPresentPlayers,
-  getPriorityEnd,
+  priorityUntil,
 } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { i18n } from '../i18n';
@@ -36,7 +36,7 @@ function formatPlayerLists(matchday: Matchday) {
 export function formatSharedList(matchday: Matchday, now: Date, inviteCode?: string | null) {
   const { id, groupName, startsAt, timeZone, venue, waitlist, state } = matchday;
   const url = buildPublicUrl(`/matchday/${id}${inviteCode ? `?invite=${inviteCode}` : ''}`);
-  const priorityEnd = state === 'open' && getPriorityEnd(matchday, now);
+  const priorityEnd = state === 'open' && priorityUntil(matchday, now);
   const paragraphs = [
     [groupName, formatKickoff(startsAt, timeZone), venue].join('\n'),
     ...formatPlayerLists(matchday),

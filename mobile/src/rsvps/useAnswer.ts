@@ -1,11 +1,11 @@
-import { getDisplayName, findRsvpEntry, type RsvpEntry } from '@fullside/core';
+import { getDisplayName, standingOf, type Standing } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { requestConfirmation } from '../components/ui';
 import { i18n } from '../i18n';
 import { useEnqueue } from '../sync';
 
 /** Asks only if a waiting player would take over the spot or waitlist position. */
-async function confirmOut(matchday: Matchday, { rsvp, status, position }: RsvpEntry) {
+async function confirmOut(matchday: Matchday, { rsvp, status, position }: Standing) {
   const { waitlist, viewer } = matchday;
   const successor = status === 'in' ? waitlist[0] : waitlist[position];
   if (!successor) return true;
@@ -32,16 +32,16 @@ async function confirmOut(matchday: Matchday, { rsvp, status, position }: RsvpEn
 export function useAnswer(matchday: Matchday, playerId?: string) {
   const enqueue = useEnqueue(matchday.id);
   const membershipId = playerId ?? matchday.viewer.membershipId;
-  const entry = findRsvpEntry(matchday, membershipId);
-  const isOut = entry?.status === 'out';
-  const isIn = entry !== undefined && !isOut;
+  const standing = standingOf(matchday, membershipId);
+  const isOut = standing?.status === 'out';
+  const isIn = standing !== undefined && !isOut;
 
   function answerIn() {
     if (!isIn) enqueue({ type: 'answer', body: { membershipId, status: 'in' } });
   }
 
   async function answerOut() {
-    if (isOut || (entry && !(await confirmOut(matchday, entry)))) return;
+    if (isOut || (standing && !(await confirmOut(matchday, standing)))) return;
     enqueue({ type: 'answer', body: { membershipId, status: 'out' } });
   }
 

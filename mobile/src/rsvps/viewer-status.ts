@@ -4,8 +4,8 @@ import {
   findPlayerTeam,
   formatShortTime,
   getCheckInWindow,
-  getPriorityEnd,
-  findRsvpEntry,
+  priorityUntil,
+  standingOf,
 } from '@fullside/core';
 import type { Matchday, Rsvp } from '@fullside/core/wire';
 import type { IconName, Tint } from '../components/ui';
@@ -48,7 +48,7 @@ export function findPendingAnswer({ pending }: OptimisticMatchday, membershipId:
 
 /** The end of the priority window as text, or null once it has passed. */
 export function formatPriorityEnd(matchday: Matchday, now: Date) {
-  const priorityEnd = getPriorityEnd(matchday, now);
+  const priorityEnd = priorityUntil(matchday, now);
   return priorityEnd && formatShortTime(priorityEnd, matchday.timeZone, now);
 }
 
@@ -114,19 +114,19 @@ export function getViewerStatus(matchday: OptimisticMatchday, now: Date): Viewer
     return { ...styles.pending, title, body: i18n.t('rsvps.status.pendingBody') };
   }
 
-  const entry = findRsvpEntry(matchday, viewer.membershipId);
-  if (entry?.rsvp.noShow) return getStaticStatus('noShow');
-  if (entry?.rsvp.cantCome) return getStaticStatus('cantCome');
-  if (entry?.status === 'in') return getConfirmedStatus(matchday, entry.rsvp, now);
-  if (entry?.status === 'waitlist') {
-    const title = i18n.t('rsvps.status.waitlist', { count: entry.position, ordinal: true });
+  const standing = standingOf(matchday, viewer.membershipId);
+  if (standing?.rsvp.noShow) return getStaticStatus('noShow');
+  if (standing?.rsvp.cantCome) return getStaticStatus('cantCome');
+  if (standing?.status === 'in') return getConfirmedStatus(matchday, standing.rsvp, now);
+  if (standing?.status === 'waitlist') {
+    const title = i18n.t('rsvps.status.waitlist', { count: standing.position, ordinal: true });
     return { ...styles.waitlist, title, body: getWaitlistBody(matchday, now) };
   }
   if (state !== 'open') {
     const closed = getStaticStatus('closed');
-    return entry ? { ...getStaticStatus('out'), body: closed.body } : closed;
+    return standing ? { ...getStaticStatus('out'), body: closed.body } : closed;
   }
-  if (entry) return getStaticStatus('out');
+  if (standing) return getStaticStatus('out');
   const title = i18n.t('rsvps.status.unanswered');
   return { ...styles.unanswered, title, body: getUnansweredBody(matchday, now) };
 }

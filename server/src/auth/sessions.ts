@@ -8,12 +8,12 @@ import { hashToken, retireEarlierTokens, type Caller } from '../http';
 import { readUser } from './users';
 
 // A session ends only after a year without any use.
-const getSessionCutoff = (now: Date) => subYears(now, 1);
+const oldestLiveIssue = (now: Date) => subYears(now, 1);
 
-const generateToken = () => randomBytes(32).toString('base64url');
+const newToken = () => randomBytes(32).toString('base64url');
 
 async function issueTokens(db: Db, { userId, sessionId }: Caller, now: Date): Promise<Session> {
-  const [token, refreshToken] = [generateToken(), generateToken()];
+  const [token, refreshToken] = [newToken(), newToken()];
   await db
     .insertInto('tokens')
     .values({
@@ -39,7 +39,7 @@ export function refreshSession({ db, clock }: Context, refreshToken: string) {
       .selectFrom('tokens')
       .select(['id', 'userId', 'sessionId'])
       .where('refreshHash', '=', hashToken(refreshToken))
-      .where('issuedAt', '>', getSessionCutoff(now))
+      .where('issuedAt', '>', oldestLiveIssue(now))
       .executeTakeFirst();
     if (!pair) throw new Refusal('signed_out');
     await retireEarlierTokens(transaction, pair);
@@ -58,5 +58,5 @@ export async function endSession(db: Db, { userId, sessionId }: Caller) {
 export async function deleteExpiredAccess({ db, clock }: Context) {
   const now = clock.now();
   await db.deleteFrom('signInCodes').where('expiresAt', '<=', now).execute();
-  await db.deleteFrom('tokens').where('issuedAt', '<=', getSessionCutoff(now)).execute();
+  await db.deleteFrom('tokens').where('issuedAt', '<=', oldestLiveIssue(now)).execute();
 }

@@ -1,6 +1,6 @@
 import type { User } from '@fullside/core/wire';
 import type { Db } from '../db';
-import { toPhotoUrl } from '../photos';
+import { photoUrl } from '../photos';
 
 export async function readUser(db: Db, userId: string): Promise<User> {
   const { photoId, createdAt, ...user } = await db
@@ -8,7 +8,7 @@ export async function readUser(db: Db, userId: string): Promise<User> {
     .select(['id', 'email', 'displayName', 'photoId', 'emailNotices', 'createdAt'])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow();
-  return { ...user, photoUrl: toPhotoUrl(photoId), createdAt: createdAt.toISOString() };
+  return { ...user, photoUrl: photoUrl(photoId), createdAt: createdAt.toISOString() };
 }
 
 export async function findOrCreateUser(db: Db, email: string, now: Date) {

@@ -7,13 +7,13 @@ import {
 import type { Award, MatchdayAwards, MatchdaySheet } from '@fullside/core/wire';
 import { sql } from 'kysely';
 import type { Db } from '../db';
-import { buildPhotoUrlSql } from '../photos';
+import { photoUrlSql } from '../photos';
 import { selectAwardWinners } from './winners';
 
 export async function readWinners(db: Db, matchdayId: string, now: Date) {
   const { rows } = await sql<Award['winners'][number] & { category: AwardCategory }>`
     select w.category, w.membership_id, w.vote_count, p.display_name,
-      ${buildPhotoUrlSql('p.photo_id')} as photo_url
+      ${photoUrlSql('p.photo_id')} as photo_url
     from (${selectAwardWinners({ matchdayId }, now)}) w join players p on p.id = w.membership_id
     order by lower(p.display_name), p.id
   `.execute(db);

@@ -1,4 +1,4 @@
-import { listMonths, getMonthInZone } from '@fullside/core';
+import { listMonths, monthInZone } from '@fullside/core';
 import { sql } from 'kysely';
 import type { Change, Db } from '../db';
 import { lockGroup } from '../sheet';
@@ -21,8 +21,8 @@ export async function readDuesTerms(db: Db, now: Date, groupId: string) {
     .where('g.id', '=', groupId)
     .executeTakeFirstOrThrow();
 
-  const creationMonth = getMonthInZone(createdAt, group.timeZone);
-  const calendarMonth = getMonthInZone(now, group.timeZone);
+  const creationMonth = monthInZone(createdAt, group.timeZone);
+  const calendarMonth = monthInZone(now, group.timeZone);
   const firstOpenMonth = checkpoint ?? creationMonth;
   // A time zone change can shift either end by a month, which must not hide or reopen a month.
   const firstMonth = earliestMonth && earliestMonth < creationMonth ? earliestMonth : creationMonth;

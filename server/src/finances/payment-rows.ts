@@ -2,7 +2,7 @@ import { toDecimal, type Instant } from '@fullside/core';
 import type { Payment } from '@fullside/core/wire';
 import type { Selectable, Updateable } from 'kysely';
 import type { Change, Tables } from '../db';
-import { toPhotoUrl } from '../photos';
+import { photoUrl } from '../photos';
 import { freezePastDues } from './dues-terms';
 
 /** Timestamps are strings where PostgreSQL returns the row as JSON. */
@@ -14,7 +14,7 @@ export type PaymentRow = Omit<Selectable<Tables['duesPayments']>, 'createdAt' | 
 export const toPayment = (row: PaymentRow, currency: string): Payment => ({
   ...row,
   amount: toDecimal(row.amount, currency),
-  receiptUrl: toPhotoUrl(row.receiptId),
+  receiptUrl: photoUrl(row.receiptId),
   confirmedAt: row.confirmedAt && new Date(row.confirmedAt).toISOString(),
   createdAt: new Date(row.createdAt).toISOString(),
 });

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { inviteCodeAlphabet, limits, Refusal } from '@fullside/core';
 import type { Context } from '../context';
 import type { Change, Db } from '../db';
-import { refundAttempt, consumeAttempt } from '../http';
+import { refundTry, spendTry } from '../http';
 
 const generateCharacter = () => inviteCodeAlphabet[randomInt(inviteCodeAlphabet.length)];
 
@@ -23,9 +23,9 @@ export async function regenerateInviteCode({ db, publish }: Change, groupId: str
 /** Returns the group's id. Runs outside the request's transaction, so a failed attempt counts. */
 export async function resolveInviteCode({ db, clock }: Context, userId: string, code: string) {
   const rateLimit = { key: `invite:${userId}`, tries: 10, perMinutes: 60 };
-  await consumeAttempt(db, clock.now(), rateLimit);
+  await spendTry(db, clock.now(), rateLimit);
   const group = await findGroupByCode(db, code);
   if (!group) throw new Refusal('wrong_invite_code');
-  await refundAttempt(db, rateLimit);
+  await refundTry(db, rateLimit);
   return group.id;
 }

@@ -1,4 +1,4 @@
-import { getCurrencyDigits, parseAmount, Refusal } from '@fullside/core';
+import { currencyDigits, parseAmount, Refusal } from '@fullside/core';
 import type { GroupChanges } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { freezePastDues, hasRecordedMoney } from '../finances';
@@ -6,9 +6,7 @@ import { changeGroupSheets, lockGroup } from '../sheet';
 
 /** Keeps the nominal amount: 2000 minor units of EUR (20.00) become 20 of JPY. */
 const rescaleAmount = (minorUnits: number, fromCurrency: string, toCurrency: string) =>
-  Math.round(
-    (minorUnits * 10 ** getCurrencyDigits(toCurrency)) / 10 ** getCurrencyDigits(fromCurrency),
-  );
+  Math.round((minorUnits * 10 ** currencyDigits(toCurrency)) / 10 ** currencyDigits(fromCurrency));
 
 export async function updateGroup(change: Change, groupId: string, changes: GroupChanges) {
   const { db } = change;

@@ -1,6 +1,6 @@
 export { deleteOldReplies } from './idempotency';
 export { pageOfRows } from './page';
-export { deleteExpiredLimits, refundAttempt, consumeAttempt } from './rate-limit';
+export { deleteExpiredLimits, refundTry, spendTry } from './rate-limit';
 export type { Routes } from './routes';
 export { write } from './write';
 export { requireAdmin } from './access';

@@ -11,7 +11,7 @@ export type RateLimit = { key: string; tries: number; perMinutes: number };
  * Counts one try, and refuses once the window's are used up. Kept in PostgreSQL so that it holds
  * across processes. Hand it the pool if the try must count even when the request then fails.
  */
-export async function consumeAttempt(db: Db, now: Date, { key, tries, perMinutes }: RateLimit) {
+export async function spendTry(db: Db, now: Date, { key, tries, perMinutes }: RateLimit) {
   const expired = sql`rate_limits.resets_at <= ${now}`;
   const { hits, resetsAt } = await db
     .insertInto('rateLimits')
@@ -32,7 +32,7 @@ export async function consumeAttempt(db: Db, now: Date, { key, tries, perMinutes
 }
 
 /** Gives back a try that turned out not to count. Spending first keeps parallel guesses out. */
-export async function refundAttempt(db: Db, { key, tries }: RateLimit) {
+export async function refundTry(db: Db, { key, tries }: RateLimit) {
   await db
     .updateTable('rateLimits')
     .set({ hits: sql`greatest(least(hits, ${tries}) - 1, 0)` })

@@ -1,16 +1,16 @@
 import escapeHtml from 'escape-html';
 
 type Link = { label: string; url: string };
-type MailContent = { heading: string; body: string; action?: Link; footer?: Link };
+type Letter = { heading: string; body: string; action?: Link; footer?: Link };
 
-const renderLink = ({ label, url }: Link, style: string) =>
+const anchor = ({ label, url }: Link, style: string) =>
   `<p style="margin:24px 0 0"><a href="${escapeHtml(url)}" style="${style}">${escapeHtml(label)}</a></p>`;
 
-const buttonStyle =
+const button =
   'display:inline-block;padding:14px 24px;border-radius:13px;background:#F0B429;color:#171717;font-weight:700;text-decoration:none';
 
-/** The plain and HTML parts of a mail. Every field is escaped in the HTML part. */
-export function renderMail({ heading, body, action, footer }: MailContent) {
+/** The plain and HTML parts of a mail. Everything handed in is text and stays text. */
+export function renderMail({ heading, body, action, footer }: Letter) {
   const links = [action, footer].flatMap((link) => (link ? `${link.label}: ${link.url}` : []));
   return {
     text: [heading, body, ...links].join('\n\n'),
@@ -19,7 +19,7 @@ export function renderMail({ heading, body, action, footer }: MailContent) {
 <div style="padding:24px;border:1px solid #E5E5E8;border-radius:0 0 20px 20px;background:#FFFFFF">
 <h1 style="margin:0 0 8px;font-size:22px">${escapeHtml(heading)}</h1>
 <p style="margin:0;white-space:pre-line">${escapeHtml(body)}</p>
-${action ? renderLink(action, buttonStyle) : ''}${footer ? renderLink(footer, 'color:#5B6472;font-size:13px') : ''}
+${action ? anchor(action, button) : ''}${footer ? anchor(footer, 'color:#5B6472;font-size:13px') : ''}
 </div></div>`,
   };
 }

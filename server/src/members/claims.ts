@@ -1,7 +1,7 @@
 import { Refusal } from '@fullside/core';
 import type { ClaimRequest, PendingGroup } from '@fullside/core/wire';
 import type { Change, Db } from '../db';
-import { consumeAttempt } from '../http';
+import { spendTry } from '../http';
 import { notify } from '../notices';
 import { lockGroup } from '../sheet';
 import { listActiveMembers, readActiveMember } from './queries';
@@ -43,7 +43,7 @@ export async function createClaim(
   if (!player) throw new Refusal('unknown_player');
   if (player.userId) throw new Refusal('player_not_claimable');
   // Each claim sends mail to the admins.
-  await consumeAttempt(db, now, { key: `claim:${userId}`, tries: 10, perMinutes: 60 });
+  await spendTry(db, now, { key: `claim:${userId}`, tries: 10, perMinutes: 60 });
 
   const { id } = await db
     .insertInto('claims')

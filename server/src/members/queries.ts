@@ -2,7 +2,7 @@ import { Refusal, type Role } from '@fullside/core';
 import type { Membership } from '@fullside/core/wire';
 import type { Selectable } from 'kysely';
 import type { Db, Tables } from '../db';
-import { toPhotoUrl } from '../photos';
+import { photoUrl } from '../photos';
 
 export type MemberRow = Selectable<Tables['players']>;
 
@@ -20,7 +20,7 @@ export function toMembership(row: MemberRow, viewerRole: Role): Membership {
     groupId,
     userId,
     displayName,
-    photoUrl: toPhotoUrl(row.photoId),
+    photoUrl: photoUrl(row.photoId),
     role,
     isRegular,
     joinedAt: row.joinedAt.toISOString(),

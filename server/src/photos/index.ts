@@ -1,3 +1,3 @@
 export { receivePhoto, type EncodedPhoto } from './encode';
 export { photoRoutes } from './routes';
-export { deletePhoto, photoPath, toPhotoUrl, buildPhotoUrlSql, storePhoto } from './store';
+export { deletePhoto, photoPath, photoUrl, photoUrlSql, storePhoto } from './store';

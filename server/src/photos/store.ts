@@ -4,10 +4,10 @@ import type { EncodedPhoto } from './encode';
 
 export const photoPath = '/photos/';
 
-export const toPhotoUrl = (photoId: string | null) => photoId && photoPath + photoId;
+export const photoUrl = (photoId: string | null) => photoId && photoPath + photoId;
 
-/** `toPhotoUrl` for rows that PostgreSQL builds as JSON. */
-export const buildPhotoUrlSql = (column: string) =>
+/** `photoUrl` for rows that PostgreSQL builds as JSON. */
+export const photoUrlSql = (column: string) =>
   sql<string | null>`${sql.lit(photoPath)} || ${sql.ref(column)}`;
 
 /** A cover has a group, an avatar an owner, and a receipt both. Deleting either deletes it. */

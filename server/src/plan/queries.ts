@@ -1,4 +1,4 @@
-import { addCalendarMonths, freePlan, getMonthInZone } from '@fullside/core';
+import { addCalendarMonths, freePlan, monthInZone } from '@fullside/core';
 import type { Plan } from '@fullside/core/wire';
 import { sql } from 'kysely';
 import type { Db } from '../db';
@@ -22,7 +22,7 @@ export const buildMemberCountSql = (groupIdColumn: string) =>
 
 /** The group's plan, and its usage of each limit. */
 export async function readUsage(db: Db, now: Date, group: { id: string; timeZone: string }) {
-  const month = getMonthInZone(now, group.timeZone);
+  const month = monthInZone(now, group.timeZone);
   const row = await db
     .selectFrom('groups as g')
     .select([

@@ -3,7 +3,7 @@ import type { PlayerMatchday, PlayerStats, RankedPlayer } from '@fullside/core/w
 import { sql } from 'kysely';
 import type { Context } from '../context';
 import { pageOfRows } from '../http';
-import { buildPhotoUrlSql } from '../photos';
+import { photoUrlSql } from '../photos';
 import { addDerivedStats, selectStatCounts, statTotals, type StatCounts } from './stats-sql';
 
 const historyPageSize = 20;
@@ -14,7 +14,7 @@ type HistoryRow = Pick<PlayerMatchday, 'id' | 'state'> & { startsAt: Date } & St
 /** Active members, and former members who played. Guests have no row. */
 export async function getRankings({ db, clock }: Context, groupId: string) {
   const { rows } = await sql<RankingRow>`
-    select p.id as membership_id, p.display_name, ${buildPhotoUrlSql('p.photo_id')} as photo_url,
+    select p.id as membership_id, p.display_name, ${photoUrlSql('p.photo_id')} as photo_url,
       p.is_regular, p.active, ${statTotals}
     from players p left join (${selectStatCounts(groupId, clock.now())}) s on s.id = p.id
     where p.group_id = ${groupId} and p.guest_of is null and (p.active or s.id is not null)

@@ -1,5 +1,5 @@
 import type { Change } from '../db';
-import { deletePhoto, toPhotoUrl, storePhoto, type EncodedPhoto } from '../photos';
+import { deletePhoto, photoUrl, storePhoto, type EncodedPhoto } from '../photos';
 import { changeSheet } from '../sheet';
 
 /** Replaces the cover with `photo`, or removes it if `photo` is null. Deletes the previous one. */
@@ -17,5 +17,5 @@ export async function setCover(change: Change, matchdayId: string, photo: Encode
   await db.updateTable('matchdays').set({ coverPhotoId }).where('id', '=', matchdayId).execute();
   await deletePhoto(db, previous.coverPhotoId);
   change.publish({ type: 'matchday.changed', groupId, matchdayId });
-  return { ...sheet, coverPhotoUrl: toPhotoUrl(coverPhotoId) };
+  return { ...sheet, coverPhotoUrl: photoUrl(coverPhotoId) };
 }

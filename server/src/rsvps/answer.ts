@@ -5,7 +5,7 @@ import {
   countFreeSpots,
   getDisplayName,
   Refusal,
-  findRsvpEntry,
+  standingOf,
 } from '@fullside/core';
 import type { CantComeBody, CheckInBody, RsvpBody } from '@fullside/core/wire';
 import type { Change } from '../db';
@@ -26,10 +26,10 @@ export async function setRsvp(change: Change, member: Member, matchdayId: string
     applyAnswer(before, { membershipId, status: body.status, answeredBy }, change.now),
   );
 
-  const entry = findRsvpEntry(sheet, membershipId);
+  const standing = standingOf(sheet, membershipId);
   // Returned instead of thrown, so that the waitlist row is committed.
-  if (body.queued && entry?.status === 'waitlist' && countFreeSpots(sheet) === 0)
-    return new Refusal('spots_full', { position: entry.position });
+  if (body.queued && standing?.status === 'waitlist' && countFreeSpots(sheet) === 0)
+    return new Refusal('spots_full', { position: standing.position });
   return toViewerMatchday(member, sheet);
 }
 
@@ -55,8 +55,8 @@ export async function setCantCome(
   const { membershipId } = member;
   const sheet = await changeSheet(change, matchdayId, async (before) => {
     const after = applyCantCome(before, membershipId, cantCome);
-    const entry = findRsvpEntry(before, membershipId);
-    if (entry?.status === 'in' && entry.rsvp.cantCome !== cantCome) {
+    const standing = standingOf(before, membershipId);
+    if (standing?.status === 'in' && standing.rsvp.cantCome !== cantCome) {
       await notifyAbout(change, after, {
         kind: cantCome ? 'cant_come' : 'cant_come_withdrawn',
         to: 'admins',

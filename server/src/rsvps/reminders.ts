@@ -4,7 +4,7 @@ import {
   formatKickoff,
   getDisplayName,
   Refusal,
-  listUnansweredPlayers,
+  silentPlayers,
   toWallTime,
 } from '@fullside/core';
 import type { MatchdaySheet, ReminderReply } from '@fullside/core/wire';
@@ -87,7 +87,7 @@ export async function remindUnanswered(
   if (sheet.state !== 'open') throw new Refusal('rsvp_closed');
   await requireManualInterval(change, sheet);
 
-  const unansweredIds = listUnansweredPlayers(sheet).map((player) => player.membershipId);
+  const unansweredIds = silentPlayers(sheet).map((player) => player.membershipId);
   const recipientCount = await notifyAbout(change, sheet, {
     kind: 'answer_reminder',
     to: unansweredIds.filter((membershipId) => membershipId !== admin.membershipId),

@@ -2,8 +2,8 @@ import {
   applyRosterChange,
   findPlayerTeam,
   isMatchdayOverdue,
-  listSpotMoves,
-  findRsvpEntry,
+  spotMovesBetween,
+  standingOf,
 } from '@fullside/core';
 import type { MatchdaySheet, RosterChange } from '@fullside/core/wire';
 import type { Change } from '../db';
@@ -14,13 +14,13 @@ import { changeSheet, toViewerMatchday } from '../sheet';
 /** `changeSheet` notifies those who come off the waitlist. This notifies the other players. */
 async function notifyAffectedPlayers(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
   if (isMatchdayOverdue(after, change.now)) return;
-  for (const { membershipId, kind } of listSpotMoves(before, after)) {
+  for (const { membershipId, kind } of spotMovesBetween(before, after)) {
     if (membershipId === change.actorId) continue;
     const to = [membershipId];
     const team = findPlayerTeam(after, membershipId);
     if (kind === 'in' && team)
       await notifyAbout(change, after, { kind: 'added_to_team', to, params: { team: team.name } });
-    if (kind === 'out' && !findRsvpEntry(before, membershipId)?.rsvp.cantCome)
+    if (kind === 'out' && !standingOf(before, membershipId)?.rsvp.cantCome)
       await notifyAbout(change, after, { kind: 'removed_from_game', to });
   }
 }

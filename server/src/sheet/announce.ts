@@ -1,4 +1,4 @@
-import { findPlayer, isMatchdayOverdue, listSpotMoves, type SpotMove } from '@fullside/core';
+import { findPlayer, isMatchdayOverdue, spotMovesBetween, type SpotMove } from '@fullside/core';
 import type { MatchdaySheet, SocketMessageType } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { notifyAbout } from '../notices';
@@ -40,7 +40,7 @@ export async function logMoves(
 /** Notifies promoted and demoted players, or the admins for a player without an account. */
 export async function notifySpotMoves(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
   if (isMatchdayOverdue(after, change.now)) return;
-  for (const { kind, membershipId } of listSpotMoves(before, after)) {
+  for (const { kind, membershipId } of spotMovesBetween(before, after)) {
     const player = findPlayer(after, membershipId);
     if (!player || (kind !== 'promoted' && kind !== 'demoted')) continue;
     await notifyAbout(

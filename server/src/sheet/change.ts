@@ -1,8 +1,8 @@
-import { isMatchdayOverdue, listSpotMoves, settleSpots } from '@fullside/core';
+import { isMatchdayOverdue, spotMovesBetween, settleSpots } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { logMoves, publishDiffs, notifySpotMoves } from './announce';
-import { loadSheets, requireFirstSheet } from './load';
+import { loadSheets, onlySheet } from './load';
 import { saveSheet } from './save';
 import { syncTournamentState } from './tournament-state';
 
@@ -16,12 +16,15 @@ export async function changeSheet(change: Change, id: string, rule: SheetRule = 
   const { db, now } = change;
   // FOR UPDATE would also block inserts of rows that only refer to the matchday.
   await db.selectFrom('matchdays').select('id').where('id', '=', id).forNoKeyUpdate().execute();
-  const stored = requireFirstSheet(await loadSheets(db, [id]));
+  const stored = onlySheet(await loadSheets(db, [id]));
   const settled = settleSpots(stored, now);
   const after = settleSpots(await rule(settled), now);
 
   publishDiffs(change, after, await saveSheet(db, stored, after));
-  await logMoves(change, id, [...listSpotMoves(stored, settled), ...listSpotMoves(settled, after)]);
+  await logMoves(change, id, [
+    ...spotMovesBetween(stored, settled),
+    ...spotMovesBetween(settled, after),
+  ]);
   await notifySpotMoves(change, stored, after);
   return syncTournamentState(change, stored, after);
 }

@@ -18,7 +18,7 @@ export async function loadSheets(db: Db, ids: readonly string[]) {
     .sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
 }
 
-export function requireFirstSheet([sheet]: MatchdaySheet[]) {
+export function onlySheet([sheet]: MatchdaySheet[]) {
   if (!sheet) throw new Refusal('not_found');
   return sheet;
 }

@@ -5,7 +5,7 @@ import { processEach } from '../batch';
 import type { Context } from '../context';
 import { inChange } from '../db';
 import { changeSheet } from './change';
-import { loadSheets, requireFirstSheet } from './load';
+import { loadSheets, onlySheet } from './load';
 
 const settle = (context: Context, id: string) =>
   inChange(context, null, (change) => changeSheet(change, id));
@@ -23,7 +23,7 @@ export async function readSheets(context: Context, ids: readonly string[]) {
 }
 
 export const readSheet = (context: Context, id: string) =>
-  readSheets(context, [id]).then(requireFirstSheet);
+  readSheets(context, [id]).then(onlySheet);
 
 export function toViewerMatchday({ membershipId, role }: Viewer, sheet: MatchdaySheet): Matchday {
   // The sums of several builds from the same players would reveal single ratings.

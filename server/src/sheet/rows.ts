@@ -1,4 +1,4 @@
-import { listRsvpEntries } from '@fullside/core';
+import { standingsOf } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 
 export type Row = Record<string, string | number | boolean | null>;
@@ -29,7 +29,7 @@ export const sheetTables: SheetTable[] = [
     name: 'rsvps',
     key: ['matchday_id', 'membership_id'],
     rowsOf: (sheet) =>
-      listRsvpEntries(sheet).map(({ rsvp, status, position }) => ({
+      standingsOf(sheet).map(({ rsvp, status, position }) => ({
         matchday_id: sheet.id,
         membership_id: rsvp.membershipId,
         status,

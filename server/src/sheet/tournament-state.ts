@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { assertGamesMatchDraw, deriveTournamentState, getSheetPairingGames } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import type { Change } from '../db';
-import { loadSheets, requireFirstSheet } from './load';
+import { loadSheets, onlySheet } from './load';
 
 /**
  * When a matchday's tournament games differ between `before` and `after`, validates them against
@@ -23,7 +23,7 @@ export async function syncTournamentState(
     .forNoKeyUpdate()
     .execute();
   // Reloaded under the lock: another matchday may have committed a game since `before` was read.
-  const { tournament } = requireFirstSheet(await loadSheets(db, [after.id]));
+  const { tournament } = onlySheet(await loadSheets(db, [after.id]));
   if (!tournament) return after;
   const games = [...tournament.gamesElsewhere, ...sheetGames];
   assertGamesMatchDraw(tournament, games);

@@ -2,14 +2,14 @@ import type { PairingGame } from '@fullside/core/wire';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Db, Tables } from '../db';
-import { buildPhotoUrlSql } from '../photos';
+import { photoUrlSql } from '../photos';
 
 type Builder = ExpressionBuilder<Tables, 'tournaments'>;
 
 const playerColumns = [
   'p.id as membershipId',
   'p.displayName',
-  buildPhotoUrlSql('p.photoId').as('photoUrl'),
+  photoUrlSql('p.photoId').as('photoUrl'),
 ] as const;
 
 const selectSquads = (builder: Builder) =>

@@ -1,4 +1,4 @@
-import { limits, normalizeEmail } from '@fullside/core';
+import { limits, tidyEmail } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { getErrorCode } from '../../api';
@@ -15,7 +15,7 @@ export function EmailStep({ email, onSent }: EmailStepProps) {
     initialValues: { email },
     schema: object({ email: requiredString(limits.emailLength).email(t('auth.emailInvalid')) }),
     submit: (values) => requestCode(values.email),
-    onSaved: (_, values) => onSent(normalizeEmail(values.email)),
+    onSaved: (_, values) => onSent(tidyEmail(values.email)),
   });
 
   return (
@@ -40,7 +40,7 @@ export function EmailStep({ email, onSent }: EmailStepProps) {
         <Button
           variant="secondary"
           label={t('auth.haveCode')}
-          onPress={() => onSent(normalizeEmail(form.values.email))}
+          onPress={() => onSent(tidyEmail(form.values.email))}
         />
       )}
     </SignInLayout>

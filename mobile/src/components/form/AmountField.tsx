@@ -1,5 +1,5 @@
 import {
-  getCurrencyDigits,
+  currencyDigits,
   formatMoney,
   parseAmount,
   parsePositiveAmount,
@@ -51,7 +51,7 @@ export function AmountField<Values extends FormikValues>(props: AmountFieldProps
       {...field}
       hint={hint ? `${preview} ${hint}` : preview}
       placeholder={toDecimal(0, currency)}
-      inputMode={getCurrencyDigits(currency) === 0 ? 'numeric' : 'decimal'}
+      inputMode={currencyDigits(currency) === 0 ? 'numeric' : 'decimal'}
       autoComplete="off"
       selectTextOnFocus
     />

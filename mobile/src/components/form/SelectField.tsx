@@ -1,4 +1,4 @@
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import type { FormikValues } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,11 +13,11 @@ export type SelectOption = Option<string> & { detail?: string; keywords?: string
 const minOptionsForSearch = 9;
 
 function filterOptions(options: SelectOption[], query: string) {
-  const words = toSearchKey(query).split(' ');
+  const words = searchable(query).split(' ');
   const hasWords = (text: string) => words.every((word) => text.includes(word));
-  const byLabel = options.filter(({ label }) => hasWords(toSearchKey(label)));
+  const byLabel = options.filter(({ label }) => hasWords(searchable(label)));
   const byAnything = options.filter((option) =>
-    hasWords(toSearchKey(Object.values(option).join(' '))),
+    hasWords(searchable(Object.values(option).join(' '))),
   );
   return [...new Set([...byLabel, ...byAnything])];
 }

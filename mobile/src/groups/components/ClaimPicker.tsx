@@ -1,4 +1,4 @@
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import type { InvitePreview } from '@fullside/core/wire';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,9 +15,9 @@ const maxVisiblePlayers = 30;
 
 /** Sorts the players who share the most words with `ownName` first. */
 function sortBySimilarity(players: ClaimablePlayer[], ownName: string) {
-  const ownWords = toSearchKey(ownName).split(' ');
+  const ownWords = searchable(ownName).split(' ');
   const countSharedWords = ({ displayName }: ClaimablePlayer) =>
-    toSearchKey(displayName)
+    searchable(displayName)
       .split(' ')
       .filter((word) => ownWords.includes(word)).length;
   return [...players].sort((a, b) => countSharedWords(b) - countSharedWords(a));
@@ -34,7 +34,7 @@ export function ClaimPicker({ players, selection, onSelect }: ClaimPickerProps) 
   const ownName = useSession(({ session }) => session?.user.displayName ?? '');
   const [query, setQuery] = useState('');
   const matches = sortBySimilarity(players, ownName).filter(({ displayName }) =>
-    toSearchKey(displayName).includes(toSearchKey(query)),
+    searchable(displayName).includes(searchable(query)),
   );
 
   return (

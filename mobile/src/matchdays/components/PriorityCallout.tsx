@@ -1,4 +1,4 @@
-import { formatShortTime, getPriorityEnd, toMs } from '@fullside/core';
+import { formatShortTime, priorityUntil, toMs } from '@fullside/core';
 import type { Group } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../api';
@@ -18,7 +18,7 @@ export function PriorityCallout({ values, group }: PriorityCalloutProps) {
   const startsAt = getStartsAt(values, timeZone);
   if (!startsAt || toMs(startsAt) < toMs(now)) return null;
 
-  const priorityEnd = getPriorityEnd({ startsAt, priorityWindowHours }, now);
+  const priorityEnd = priorityUntil({ startsAt, priorityWindowHours }, now);
   if (priorityEnd) {
     const time = formatShortTime(priorityEnd, timeZone, now);
     return <Callout icon="star-outline" text={t('matchdays.form.priority', { time })} />;

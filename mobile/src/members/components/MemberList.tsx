@@ -1,4 +1,4 @@
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import type { Group, Membership } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -23,7 +23,7 @@ export function MemberList({ group, savedMembers }: MemberListProps) {
   const isAdmin = group.viewer.role === 'admin';
   const selected = members.find(({ id }) => id === selectedId);
   const matches = members.filter(({ displayName }) =>
-    toSearchKey(displayName).includes(toSearchKey(query)),
+    searchable(displayName).includes(searchable(query)),
   );
   const openProfile = (membershipId: string) =>
     navigation.navigate('Player', { groupId: group.id, membershipId });

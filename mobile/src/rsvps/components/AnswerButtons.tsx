@@ -1,4 +1,4 @@
-import { findRsvpEntry } from '@fullside/core';
+import { standingOf } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/ui';
@@ -15,7 +15,7 @@ type AnswerButtonsProps = {
 /** In turns green only once the server has given the viewer a spot. */
 function getInButtonStyle({ matchday, compact }: AnswerButtonsProps) {
   const { membershipId } = matchday.viewer;
-  const status = findRsvpEntry(matchday, membershipId)?.status;
+  const status = standingOf(matchday, membershipId)?.status;
   if (findPendingAnswer(matchday, membershipId) === 'in')
     return { variant: 'secondary', icon: 'cloud-upload-outline' } as const;
   if (status === 'waitlist') return { variant: 'secondary', icon: 'hourglass-outline' } as const;

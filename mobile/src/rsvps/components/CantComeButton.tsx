@@ -1,4 +1,4 @@
-import { findRsvpEntry } from '@fullside/core';
+import { standingOf } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { Button, requestConfirmation } from '../../components/ui';
@@ -8,7 +8,7 @@ import { useMatchdayMutation } from '../hooks';
 export function CantComeButton({ matchday, compact }: { matchday: Matchday; compact: boolean }) {
   const { t } = useTranslation();
   const mutation = useMatchdayMutation(matchday.id, setCantCome);
-  const cantCome = findRsvpEntry(matchday, matchday.viewer.membershipId)?.rsvp.cantCome;
+  const cantCome = standingOf(matchday, matchday.viewer.membershipId)?.rsvp.cantCome;
 
   async function toggleCantCome() {
     const confirmed =

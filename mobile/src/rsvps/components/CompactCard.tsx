@@ -1,4 +1,4 @@
-import { formatInZone, findRsvpEntry } from '@fullside/core';
+import { formatInZone, standingOf } from '@fullside/core';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ function SummaryLine({ matchday, now }: MatchdayProps) {
   const status = getViewerStatus(matchday, now);
   return (
     <View className="flex-row flex-wrap gap-x-2" aria-live="polite">
-      {findRsvpEntry(matchday, viewer.membershipId) && (
+      {standingOf(matchday, viewer.membershipId) && (
         <Text variant="caption" weight="bold" color={status.tint}>
           {status.title}
         </Text>

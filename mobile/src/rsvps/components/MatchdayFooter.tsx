@@ -1,4 +1,4 @@
-import { findRsvpEntry } from '@fullside/core';
+import { standingOf } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ function StartButton({ matchdayId }: { matchdayId: string }) {
 }
 
 function hasViewerAnsweredIn(matchday: Matchday) {
-  const status = findRsvpEntry(matchday, matchday.viewer.membershipId)?.status;
+  const status = standingOf(matchday, matchday.viewer.membershipId)?.status;
   return status === 'in' || status === 'waitlist';
 }
 

@@ -1,9 +1,4 @@
-import {
-  canEditMatchday,
-  findPlayerTeam,
-  getLockedTeams,
-  listUnansweredPlayers,
-} from '@fullside/core';
+import { canEditMatchday, findPlayerTeam, getLockedTeams, silentPlayers } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Row } from '../../components/ui';
@@ -19,7 +14,7 @@ export function PlayerLists(props: SectionProps) {
   const reminder = useRemindUnanswered(matchday.id);
   const { confirmed, waitlist, out, viewer, state } = matchday;
   const teams = getLockedTeams(matchday);
-  const unanswered = listUnansweredPlayers(matchday);
+  const unanswered = silentPlayers(matchday);
   const canRecruit = viewer.role === 'admin' && state === 'open';
   const hasRecipients = unanswered.some(
     (player) => player.hasAccount && player.membershipId !== viewer.membershipId,

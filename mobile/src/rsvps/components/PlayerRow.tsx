@@ -1,4 +1,4 @@
-import { findPlayer, isRosterEditable, findRsvpEntry } from '@fullside/core';
+import { findPlayer, isRosterEditable, standingOf } from '@fullside/core';
 import type { Rsvp } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -43,7 +43,7 @@ export function PlayerRow({ matchday, membershipId, position, onOpenSheet }: Pla
   if (!player) return null;
 
   const { viewer, state } = matchday;
-  const rsvp = findRsvpEntry(matchday, membershipId)?.rsvp;
+  const rsvp = standingOf(matchday, membershipId)?.rsvp;
   const admin = rsvp && findPlayer(matchday, rsvp.answeredBy);
   const isViewer = membershipId === viewer.membershipId;
   const mark = findPendingAnswer(matchday, membershipId) ? 'pending' : findAttendanceMark(rsvp);

@@ -1,4 +1,4 @@
-import { countFreeSpots, getPriorityEnd } from '@fullside/core';
+import { countFreeSpots, priorityUntil } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, LiveDot } from '../../components/ui';
@@ -18,7 +18,7 @@ const stateTints = {
 function getDisplayState({ matchday, now }: MatchdayProps) {
   if (matchday.state !== 'open') return matchday.state;
   if (countFreeSpots(matchday) === 0) return 'full';
-  return getPriorityEnd(matchday, now) ? 'priority' : 'open';
+  return priorityUntil(matchday, now) ? 'priority' : 'open';
 }
 
 export function StateBadge(props: MatchdayProps) {

@@ -1,4 +1,4 @@
-import { getDisplayName, listSubstitutes, findRsvpEntry } from '@fullside/core';
+import { getDisplayName, listSubstitutes, standingOf } from '@fullside/core';
 import type { Matchday, RosterChange } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { Button, MenuSheet } from '../../components/ui';
@@ -25,13 +25,13 @@ export function SubstituteSheet({ matchday, vacancy, onAddGuest, onClose }: Subs
   const roster = useMatchdayMutation(matchday.id, changeRoster);
 
   function describeAvailability(membershipId: string) {
-    const entry = findRsvpEntry(matchday, membershipId);
-    if (!entry) return t('rsvps.lists.unanswered');
-    if (entry.rsvp.noShow) return t('rsvps.marks.noShow');
-    if (entry.rsvp.cantCome) return t('rsvps.marks.cantCome');
-    if (entry.status === 'waitlist')
-      return t('rsvps.status.waitlist', { count: entry.position, ordinal: true });
-    return t(entry.status === 'in' ? 'rsvps.lists.confirmed' : 'rsvps.lists.out');
+    const standing = standingOf(matchday, membershipId);
+    if (!standing) return t('rsvps.lists.unanswered');
+    if (standing.rsvp.noShow) return t('rsvps.marks.noShow');
+    if (standing.rsvp.cantCome) return t('rsvps.marks.cantCome');
+    if (standing.status === 'waitlist')
+      return t('rsvps.status.waitlist', { count: standing.position, ordinal: true });
+    return t(standing.status === 'in' ? 'rsvps.lists.confirmed' : 'rsvps.lists.out');
   }
 
   const playerItems = listSubstitutes(matchday).map((player) => ({

@@ -1,4 +1,4 @@
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { SubmitButton, TextField, useForm } from '../../components/form';
@@ -18,7 +18,7 @@ export function DeleteGroupSheet({ group, onClose }: GroupSheetProps) {
       confirmation: string().test(
         'matches',
         t('settings.delete.mismatch', { word }),
-        (text = '') => toSearchKey(text) === toSearchKey(word),
+        (text = '') => searchable(text) === searchable(word),
       ),
     }),
     submit: () => deleteGroup(group),

@@ -3,7 +3,7 @@ import {
   getTeamPlayerIds,
   getTeamStrength,
   listPresentPlayers,
-  findRsvpEntry,
+  standingOf,
 } from '@fullside/core';
 import type { Matchday, PlayerRating, Team } from '@fullside/core/wire';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -30,7 +30,7 @@ function PlayerRow({ matchday, membershipId }: { matchday: Matchday; membershipI
       leading={<Avatar person={player} />}
       highlighted={isViewer}
       trailing={
-        findRsvpEntry(matchday, membershipId)?.rsvp.cantCome ? (
+        standingOf(matchday, membershipId)?.rsvp.cantCome ? (
           <Badge tint="bad" label={t('teams.cantCome')} />
         ) : (
           isViewer && <Badge tint="accent" label={t('teams.you')} />

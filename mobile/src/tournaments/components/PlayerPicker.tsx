@@ -1,4 +1,4 @@
-import { toSearchKey } from '@fullside/core';
+import { searchable } from '@fullside/core';
 import type { Membership } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { SearchableRows } from '../../components/form';
@@ -20,7 +20,7 @@ export function PlayerPicker({ teams, teamIndex, members, onToggle, onClose }: P
   if (!team) return null;
 
   const findMatches = (query: string) =>
-    members.filter(({ displayName }) => toSearchKey(displayName).includes(toSearchKey(query)));
+    members.filter(({ displayName }) => searchable(displayName).includes(searchable(query)));
   const renderMember = (member: Membership) => {
     const otherTeam = teams.find(
       (other) => other !== team && other.membershipIds.includes(member.id),
