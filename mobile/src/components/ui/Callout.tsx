@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../api';
+import { ApiError, getErrorMessage } from '../../api';
 import { Icon, tints, type IconName, type Tint } from './Icon';
 import { Text } from './Text';
 
@@ -12,7 +12,7 @@ type CalloutProps = {
   children?: ReactNode;
 };
 
-/** A sentence that must not be missed, with room for a button under it. */
+/** A highlighted message. `children` render below the text. */
 export function Callout({
   text,
   title,
@@ -41,9 +41,10 @@ export function Callout({
   );
 }
 
-/** Shows why something failed, or nothing while it hasn't. */
+/** Shows the message of `error`, if there is one. */
 export function ErrorCallout({ error }: { error: unknown }) {
-  return error ? (
-    <Callout tint="bad" icon="alert-circle-outline" text={getErrorMessage(error)} />
-  ) : null;
+  // The upgrade prompt reports a plan limit. A copy here would remain after the upgrade.
+  const isPlanLimit = error instanceof ApiError && error.status === 402;
+  if (!error || isPlanLimit) return null;
+  return <Callout tint="bad" icon="alert-circle-outline" text={getErrorMessage(error)} />;
 }
