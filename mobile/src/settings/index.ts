@@ -1,1 +1,2 @@
+export { RulesSheet } from './components/group-sheets';
 export { SettingsScreen } from './components/SettingsScreen';

@@ -1,8 +1,8 @@
 import type { Group } from '@fullside/core/wire';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Section, Text } from '../../components/ui';
+import { RulesSheet } from '../../settings';
 
 const collapsedSize = { lineCount: 8, characterCount: 500 };
 
@@ -35,14 +35,14 @@ function RulesText({ rules }: { rules: string }) {
 
 export function RulesSection({ group }: { group: Group }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isEditing, setEditing] = useState(false);
   const isAdmin = group.viewer.role === 'admin';
   const editButton = (
     <Button
       compact
       variant="quiet"
       label={t(group.rules ? 'overview.rules.edit' : 'overview.rules.write')}
-      onPress={() => navigation.navigate('Settings', { groupId: group.id })}
+      onPress={() => setEditing(true)}
     />
   );
   return (
@@ -56,6 +56,7 @@ export function RulesSection({ group }: { group: Group }) {
           </Text>
         )}
       </Card>
+      {isEditing && <RulesSheet group={group} onClose={() => setEditing(false)} />}
     </Section>
   );
 }
