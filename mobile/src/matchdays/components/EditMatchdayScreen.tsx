@@ -1,6 +1,6 @@
 import { canEditMatchday } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen } from '../../components/ui';
+import { QueryState, Screen, UnavailableState } from '../../components/ui';
 import { useMatchday } from '../../sync';
 import { EditMatchdayForm } from './EditMatchdayForm';
 
@@ -15,11 +15,7 @@ export function EditMatchdayScreen({ matchdayId }: { matchdayId: string }) {
     <Screen title={t('matchdays.edit.title')}>
       <QueryState query={query}>
         {() => (
-          <EmptyState
-            icon="lock-closed-outline"
-            title={t('common.notFoundTitle')}
-            body={t(isAdmin ? 'refusal.edit_closed' : 'refusal.admin_only')}
-          />
+          <UnavailableState reason={t(isAdmin ? 'refusal.edit_closed' : 'refusal.admin_only')} />
         )}
       </QueryState>
     </Screen>

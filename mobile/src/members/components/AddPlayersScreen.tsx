@@ -5,7 +5,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
 import { FormScreen, TextField, useForm } from '../../components/form';
-import { Button, Callout, showErrorToast, showToast } from '../../components/ui';
+import {
+  Button,
+  Callout,
+  Screen,
+  showErrorToast,
+  showToast,
+  UnavailableState,
+} from '../../components/ui';
 import { useGroup, useMembers, useRefetchGroup } from '../../groups';
 import { usePlan } from '../../plan';
 import { addPlayers } from '../api';
@@ -26,7 +33,7 @@ function PlanWarning({ groupId, addedCount }: { groupId: string; addedCount: num
 export function AddPlayersScreen({ groupId }: { groupId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const groupName = useGroup(groupId).data?.name;
+  const group = useGroup(groupId).data;
   const existingNames = useMembers(groupId).data?.map(({ displayName }) => displayName) ?? [];
   const refetchGroup = useRefetchGroup(groupId);
   const [selectionByName, setSelectionByName] = useState(new Map<string, boolean>());
@@ -63,11 +70,18 @@ export function AddPlayersScreen({ groupId }: { groupId: string }) {
     getStringAsync().then((text) => void form.setFieldValue('text', text), showErrorToast);
   }
 
+  if (group?.viewer.role === 'member') {
+    return (
+      <Screen title={t('members.add.title')} subtitle={group.name}>
+        <UnavailableState reason={t('refusal.admin_only')} />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       form={form}
       title={t('members.add.title')}
-      subtitle={groupName}
+      subtitle={group?.name}
       submitLabel={t('members.add.submit', { count: selectedCount })}
       footer={<PlanWarning groupId={groupId} addedCount={selectedCount} />}
     >

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen } from '../../components/ui';
+import { QueryState, Screen, UnavailableState } from '../../components/ui';
 import { useGroup, useMembers } from '../../groups';
 import { useLinkableMatchdays } from '../hooks';
 import { NewTournamentForm } from './NewTournamentForm';
@@ -19,13 +19,7 @@ export function NewTournamentScreen({ groupId }: { groupId: string }) {
   return (
     <Screen title={t('tournaments.new')}>
       <QueryState<unknown> query={pendingQuery}>
-        {() => (
-          <EmptyState
-            icon="lock-closed-outline"
-            title={t('common.notFoundTitle')}
-            body={t('tournaments.adminOnly')}
-          />
-        )}
+        {() => <UnavailableState reason={t('tournaments.adminOnly')} />}
       </QueryState>
     </Screen>
   );
