@@ -42,6 +42,10 @@ export function formatAdvancingTeam({ fixture, teams }: GameSummary) {
   return team && i18n.t('results.advances', { team: team.name });
 }
 
+/** Whether a team's name is too long to fit beside the score on a narrow screen. */
+export const hasLongTeamName = ({ teams }: GameSummary) =>
+  Math.max(teams.home.name.length, teams.away.name.length) > 8;
+
 export const formatDayTotals = ({ games, goalCount }: ResultSummary) =>
   [
     i18n.t('results.count.games', { count: games.length }),

@@ -11,5 +11,6 @@ export {
   formatScoreLine,
   formatStanding,
   formatStandingCell,
+  hasLongTeamName,
   standingColumns,
 } from './format';

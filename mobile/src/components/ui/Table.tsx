@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
+import { NameText } from './NameText';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -69,9 +70,7 @@ export function Table<Row extends TableRow>(props: TableProps<Row>) {
               {row.rank}
             </Text>
             {row.leading ? <View className="mr-1.5">{row.leading}</View> : null}
-            <Text variant="small" weight="semibold" numberOfLines={2} className="flex-1">
-              {row.name}
-            </Text>
+            <NameText name={row.name} variant="small" weight="semibold" className="flex-1" />
           </RowView>
         ))}
       </View>

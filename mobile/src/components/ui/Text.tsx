@@ -26,7 +26,7 @@ const textColors = {
 };
 export type TextColor = keyof typeof textColors;
 
-type TextProps = NativeTextProps & {
+export type TextProps = NativeTextProps & {
   variant?: keyof typeof variants;
   weight?: keyof typeof weights;
   color?: TextColor;

@@ -10,6 +10,7 @@ export { KeyboardProvider } from './keyboard';
 export { lazyWithRetry } from './lazy-with-retry';
 export { Meter } from './Meter';
 export { Entrance, LiveDot, Pop } from './motion';
+export { NameText } from './NameText';
 export { Page, PageBanner, pagePadding } from './Page';
 export { TopSheetPortal } from './portal';
 export { useRefreshControl } from './refresh-control';

@@ -2,22 +2,20 @@ import { requireTeam } from '@fullside/core';
 import type { Team } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Text } from '../../components/ui';
+import { Bib, NameText, Text } from '../../components/ui';
 import { formatFixtureStatus } from '../format';
 import type { FixtureProps } from './props';
 
 function Side({ team, isHome }: { team: Team; isHome?: boolean }) {
   return (
-    <View className={`flex-1 items-center gap-2 ${isHome ? 'flex-row' : 'flex-row-reverse'}`}>
-      <Bib color={team.color} size={24} />
-      <Text
+    <View className={`flex-1 items-center gap-1 ${isHome ? 'flex-row' : 'flex-row-reverse'}`}>
+      <Bib color={team.color} size={20} />
+      <NameText
+        name={team.name}
         variant="small"
         weight="semibold"
-        numberOfLines={2}
-        className={`min-w-0 flex-1 ${isHome ? 'text-left' : 'text-right'}`}
-      >
-        {team.name}
-      </Text>
+        className={`flex-1 ${isHome ? 'text-left' : 'text-right'}`}
+      />
     </View>
   );
 }
@@ -47,7 +45,7 @@ export function GameSummary({
           </Text>
         ) : null}
       </View>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2">
         <Side isHome team={requireTeam(matchday, fixture.homeTeamId)} />
         <Text variant="heading" color={isPending ? 'muted' : 'accent'}>
           {isPending

@@ -2,7 +2,7 @@ import type { RankedPlayer } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Button, Card, Section, Text, Touchable } from '../../components/ui';
+import { Badge, Button, Card, Section, NameText, Text, Touchable } from '../../components/ui';
 import { Avatar } from '../../photos';
 import { formatRank, formatStats } from '../format';
 import { useRankings } from '../hooks';
@@ -20,14 +20,12 @@ function LeaderTile({ player, onPress }: { player: RankedPlayer; onPress: () => 
       <View className="-mt-3.5">
         <Badge label={rank} {...(player.rank === 1 && { tint: 'accent', icon: 'trophy' })} />
       </View>
-      <Text
+      <NameText
+        name={player.displayName}
         variant="caption"
         weight="semibold"
-        numberOfLines={2}
         className="grow self-stretch text-center"
-      >
-        {player.displayName}
-      </Text>
+      />
       <Text variant="caption" weight="bold" color="accent" className="text-center">
         {points}
       </Text>

@@ -3,7 +3,7 @@ import type { Matchday } from '@fullside/core/wire';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Card, Icon, Rows, Section, Text, Touchable } from '../../components/ui';
+import { Bib, Card, Icon, Rows, Section, NameText, Text, Touchable } from '../../components/ui';
 import { formatAdvancingTeam, formatScoreLine } from '../format';
 import { Callouts } from './Callouts';
 import { Timeline } from './Timeline';
@@ -16,15 +16,13 @@ function GameTeam({ game, side }: { game: GameSummary; side: GameSide }) {
       className={`flex-1 items-center gap-1 ${side === 'home' ? 'flex-row-reverse' : 'flex-row'}`}
     >
       <Bib color={color} size={18} />
-      <Text
+      <NameText
+        name={name}
         variant="small"
         weight={game.winnerSide === side ? 'bold' : 'regular'}
         color={hasLost ? 'muted' : 'ink'}
-        numberOfLines={2}
-        className={`min-w-0 flex-1 ${side === 'home' ? 'text-right' : 'text-left'}`}
-      >
-        {name}
-      </Text>
+        className={`flex-1 ${side === 'home' ? 'text-right' : 'text-left'}`}
+      />
     </View>
   );
 }

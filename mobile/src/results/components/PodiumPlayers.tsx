@@ -1,7 +1,7 @@
 import type { PodiumStep } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '../../components/ui';
+import { NameText, Text } from '../../components/ui';
 import { Avatar } from '../../photos';
 import { abbreviateName } from '../format';
 
@@ -25,14 +25,12 @@ export function SpreadPlayers({ step: { rank, players }, isCrowded }: SpreadPlay
           <View className={getRingClass(rank)}>
             <Avatar person={player} size={isShared && isCrowded ? 'medium' : 'large'} />
           </View>
-          <Text
+          <NameText
+            name={isShared ? abbreviateName(player.displayName) : player.displayName}
             variant={isShared || isCrowded ? 'caption' : 'small'}
             weight="bold"
-            numberOfLines={3}
             className="self-stretch text-center"
-          >
-            {isShared ? abbreviateName(player.displayName) : player.displayName}
-          </Text>
+          />
         </View>
       ))}
     </View>

@@ -1,7 +1,7 @@
 import type { ResultSummary } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Text } from '../../components/ui';
+import { Bib, NameText, Text } from '../../components/ui';
 import { formatDayTotals, formatStanding, formatStandingCell, standingColumns } from '../format';
 
 const columnWidths = {
@@ -48,9 +48,13 @@ export function TeamTable({ summary }: { summary: ResultSummary }) {
               {standing.rank}
             </Text>
             <Bib color={standing.team.color} size={22} />
-            <Text weight="bold" color={color} numberOfLines={2} className="ml-1.5 min-w-0 flex-1">
-              {standing.team.name}
-            </Text>
+            <NameText
+              name={standing.team.name}
+              variant="body"
+              weight="bold"
+              color={color}
+              className="ml-1.5 flex-1"
+            />
             {standingColumns.map((column) => (
               <Text
                 key={column}

@@ -2,7 +2,7 @@ import { findPlayer, type TimelineEntry } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text } from '../../components/ui';
+import { Icon, NameText, Text } from '../../components/ui';
 import { statIcons } from '../icons';
 
 type TimelineRowProps = {
@@ -55,14 +55,12 @@ export function TimelineRow(props: TimelineRowProps) {
       className={`items-center gap-2 py-2 ${isHome ? 'flex-row' : 'flex-row-reverse'}`}
     >
       <View className="flex-1">
-        <Text
+        <NameText
+          name={player?.displayName ?? typeLabel}
           variant="small"
           weight={event.type === 'tackle' ? 'regular' : 'bold'}
-          numberOfLines={3}
           className={alignment}
-        >
-          {player?.displayName ?? typeLabel}
-        </Text>
+        />
         {player && event.type !== 'goal' && (
           <Text
             variant="caption"

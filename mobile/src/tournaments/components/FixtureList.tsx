@@ -1,6 +1,6 @@
 import type { Tournament } from '@fullside/core/wire';
 import { View } from 'react-native';
-import { Rows, Section, Text } from '../../components/ui';
+import { Rows, Section, NameText, Text } from '../../components/ui';
 import { describePairing, groupPairingsByRound } from '../selectors';
 import { PairingLink, type PairingProps } from './PairingLink';
 
@@ -9,17 +9,13 @@ function FixtureRow({ tournament, pairing }: PairingProps) {
   return (
     <PairingLink tournament={tournament} pairing={pairing} className="gap-1 px-4 py-3">
       <View className="flex-row items-center gap-3">
-        <Text variant="small" weight="semibold" numberOfLines={3} className="flex-1 text-right">
-          {homeName}
-        </Text>
+        <NameText name={homeName} variant="small" weight="semibold" className="flex-1 text-right" />
         <View className="min-w-14 items-center rounded-button bg-row px-2 py-1.5">
           <Text weight="bold" color={pairing.matchdayId ? 'accent' : 'muted'}>
             {score}
           </Text>
         </View>
-        <Text variant="small" weight="semibold" numberOfLines={3} className="flex-1">
-          {awayName}
-        </Text>
+        <NameText name={awayName} variant="small" weight="semibold" className="flex-1" />
       </View>
       {note ? (
         <Text

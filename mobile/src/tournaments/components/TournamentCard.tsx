@@ -21,7 +21,11 @@ function Champions({ tournament }: { tournament: Tournament }) {
         <Text variant="label" color="accent">
           {t('tournaments.champion', { count: names.length })}
         </Text>
-        <Text variant="heading">{names.join(', ')}</Text>
+        {names.map((name) => (
+          <Text key={name} variant="bar" numberOfLines={name.includes(' ') ? 2 : 1}>
+            {name}
+          </Text>
+        ))}
       </View>
     </View>
   );
