@@ -202,9 +202,7 @@ export const rsvps = {
   },
   outsider: {
     title: 'Join the group to see this game',
-    invitedBody: "You've been invited. Join, and you can answer In straight away.",
     body: "This matchday is for its group's members, or it no longer exists. Ask an admin for the 6-character code.",
-    join: 'See the invite',
     joinByCode: 'Join with a code',
   },
 } as const;
