@@ -8,6 +8,7 @@ config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
   input: require.resolve('./global.css'),
+  configPath: require.resolve('./tailwind.config'),
   // NativeWind's default of 14 would shrink every size, on phones only.
   inlineRem: 16,
   disableTypeScriptGeneration: true,

@@ -10,6 +10,7 @@ const toleranceMs = 2000;
 const offsetStore = createStore<{ offsetMs: number }>()(
   persist(() => ({ offsetMs: 0 }), {
     name: 'fullside.clock',
+    version: 1,
     storage: createJSONStorage(() => AsyncStorage),
   }),
 );

@@ -1,6 +1,29 @@
 import type { FastifyDynamicSwaggerOptions } from '@fastify/swagger';
-import { ErrorReply } from '@fullside/core/wire';
+import {
+  Dues,
+  ErrorReply,
+  Group,
+  Matchday,
+  Membership,
+  Payment,
+  Tournament,
+  User,
+} from '@fullside/core/wire';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+// Schemas with an id become components, and aren't repeated in each route.
+const componentSchemas = {
+  Dues,
+  ErrorReply,
+  Group,
+  Matchday,
+  Membership,
+  Payment,
+  Tournament,
+  User,
+};
+for (const [id, schema] of Object.entries(componentSchemas)) z.globalRegistry.add(schema, { id });
 
 export const openApiOptions: FastifyDynamicSwaggerOptions = {
   openapi: {
