@@ -4,26 +4,40 @@ import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BarChart } from '../../components/animated';
-import { Callout, Card, ErrorBoundary, Text } from '../../components/ui';
+import { Button, Callout, Card, ErrorBoundary, SkeletonBlock, Text } from '../../components/ui';
 
 const maxBarCount = 6;
+const chartHeight = 128;
+
+function ChartError({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Callout tint="muted" text={t('rankings.chartUnavailable')}>
+      <Button compact variant="quiet" label={t('common.retry')} onPress={onRetry} />
+    </Callout>
+  );
+}
 
 type PointsChartProps = { matchdays: PlayerMatchday[]; timeZone: string };
 
 /** Charts the most recent of `matchdays`, which arrive newest first, in chronological order. */
 export function PointsChart({ matchdays, timeZone }: PointsChartProps) {
   const { t } = useTranslation();
-  const recent = matchdays.slice(0, maxBarCount).reverse();
+  const recentMatchdays = matchdays.slice(0, maxBarCount).reverse();
   return (
-    <ErrorBoundary fallback={() => <Callout tint="muted" text={t('rankings.chartUnavailable')} />}>
+    <ErrorBoundary fallback={(retry) => <ChartError onRetry={retry} />}>
       <Card testID="points-chart">
-        <View aria-hidden className="pointer-events-none h-32 border-b border-line">
-          <Suspense>
-            <BarChart values={recent.map(({ points }) => points)} />
+        <View
+          aria-hidden
+          className="pointer-events-none border-b border-line"
+          style={{ height: chartHeight }}
+        >
+          <Suspense fallback={<SkeletonBlock height={chartHeight} />}>
+            <BarChart values={recentMatchdays.map(({ points }) => points)} />
           </Suspense>
         </View>
         <View className="flex-row">
-          {recent.map(({ id, points, startsAt }) => (
+          {recentMatchdays.map(({ id, points, startsAt }) => (
             <View key={id} accessible className="flex-1 items-center">
               <Text variant="small" weight="bold" maxFontSizeMultiplier={1.2}>
                 {points}
