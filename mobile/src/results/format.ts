@@ -11,6 +11,10 @@ import { i18n } from '../i18n';
 export const abbreviateName = (name: string) =>
   name.replace(/^(\S+) (?:.* )?(\p{Lu})\S+$/u, '$1 $2.');
 
+/** Abbreviates only a name that would not fit a podium's column. */
+export const abbreviateLongName = (name: string) =>
+  name.length > 18 ? abbreviateName(name) : name;
+
 const preventWrapping = (text: string) => text.replaceAll(' ', '\u00a0');
 
 /** Returns one person's full name, or up to `maxCount` abbreviated ones: "Ana R., Bruno F. +2". */

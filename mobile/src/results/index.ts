@@ -4,6 +4,7 @@ export { NoResult } from './components/NoResult';
 export { ResultScreen } from './components/ResultScreen';
 export { Scrim } from './components/Scrim';
 export {
+  abbreviateLongName,
   formatAdvancingTeam,
   formatDayTotals,
   formatMatchdayDate,

@@ -101,7 +101,7 @@ export function DuesTable({ group, finances, grid }: DuesTableProps) {
               variant="small"
               weight="semibold"
               numberOfLines={2}
-              className="my-1 flex-1 self-center"
+              className="my-1 min-w-0 flex-1 self-center"
             >
               {row.displayName}
             </Text>

@@ -27,7 +27,7 @@ export const play = {
     record: '{{type}}: {{player}}',
     recordUnknown: 'Scorer not known: goal for {{team}}',
     assistTitle: 'Assist?',
-    assistHint: 'Tap the teammate who set up {{player}}.',
+    assistHint: 'Tap the teammate who set up',
     noAssist: 'No assist',
     undo: 'Undo',
     nothingToUndo: 'Nothing yet',

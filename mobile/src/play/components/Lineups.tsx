@@ -1,7 +1,7 @@
 import { findPlayer, getLineupIds, getSideIds, requireTeam } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Entrance, Icon, Text, Touchable } from '../../components/ui';
+import { Entrance, Icon, NameText, Text, Touchable } from '../../components/ui';
 import { assistIcon, eventIcons, formatEvent } from '../format';
 import type { Recorder } from '../useRecorder';
 import { PlayerTile, type TileAction } from './PlayerTile';
@@ -21,9 +21,12 @@ function AssistPrompt({ scorerName = '' }: { scorerName?: string }) {
         <Text variant="title" color="accent">
           {t('play.live.assistTitle')}
         </Text>
-        <Text variant="small" className="text-center">
-          {t('play.live.assistHint', { player: scorerName })}
-        </Text>
+        <View className="self-stretch">
+          <Text variant="small" className="text-center">
+            {t('play.live.assistHint')}
+          </Text>
+          <NameText name={scorerName} variant="small" weight="bold" className="text-center" />
+        </View>
       </View>
     </Entrance>
   );

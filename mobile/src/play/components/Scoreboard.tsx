@@ -3,7 +3,7 @@ import type { Team } from '@fullside/core/wire';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Card, Pop, Text } from '../../components/ui';
+import { Bib, Card, NameText, Pop, Text } from '../../components/ui';
 import { formatScoreLabel } from '../format';
 import type { FixtureProps } from './props';
 import { TeamName } from './TeamName';
@@ -25,9 +25,12 @@ function PendingSide({ team }: { team: Team }) {
   return (
     <View className="flex-1 items-center gap-1 self-start pt-1">
       <Bib color={team.color} size={40} />
-      <Text weight="bold" numberOfLines={2} className="text-center">
-        {team.name}
-      </Text>
+      <NameText
+        name={team.name}
+        variant="body"
+        weight="bold"
+        className="self-stretch text-center"
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NameText, Text } from '../../components/ui';
 import { Avatar } from '../../photos';
-import { abbreviateName } from '../format';
+import { abbreviateLongName, abbreviateName } from '../format';
 
 const maxStackedCount = 3;
 
@@ -26,7 +26,9 @@ export function SpreadPlayers({ step: { rank, players }, isCrowded }: SpreadPlay
             <Avatar person={player} size={isShared && isCrowded ? 'medium' : 'large'} />
           </View>
           <NameText
-            name={isShared ? abbreviateName(player.displayName) : player.displayName}
+            name={
+              isShared ? abbreviateName(player.displayName) : abbreviateLongName(player.displayName)
+            }
             variant={isShared || isCrowded ? 'caption' : 'small'}
             weight="bold"
             className="self-stretch text-center"

@@ -19,8 +19,8 @@ export function PostPoster({ matchday, summary, cover }: PosterProps) {
       <View className="flex-row items-center" style={[padding, { gap: 12 * unit }]}>
         <Scrim opacities={[0.9, 0.82, 0.68, 0.25, 0]} style={{ bottom: -28 * unit }} />
         <View className="flex-1">
-          <PosterText variant="name" numberOfLines={1}>
-            {truncateText(matchday.groupName, 30)}
+          <PosterText variant={matchday.groupName.length > 24 ? 'body' : 'name'} numberOfLines={2}>
+            {truncateText(matchday.groupName, 50)}
           </PosterText>
           <PosterText variant="caption">{formatMatchdayDate(matchday)}</PosterText>
         </View>

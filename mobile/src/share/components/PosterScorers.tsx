@@ -2,7 +2,7 @@ import { buildPodium, type ResultSummary } from '@fullside/core';
 import type { Player } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatNames } from '../../results';
+import { abbreviateLongName, formatNames } from '../../results';
 import { truncateText } from '../truncate';
 import { PosterRow } from './PosterRow';
 import { PosterText, usePosterUnit } from './PosterText';
@@ -15,10 +15,12 @@ export function PosterScorers({ summary, compact }: PosterScorersProps) {
   const unit = usePosterUnit();
   const steps = buildPodium(summary.leaders.goals);
   const isNarrow = compact && steps.length > 1;
-  const formatScorers = (players: Player[]) =>
-    isNarrow
-      ? truncateText(formatNames(players, 3), 34)
-      : truncateText(formatNames(players, 4), 46);
+
+  function formatScorers(players: Player[]) {
+    if (!isNarrow) return truncateText(formatNames(players, 4), 46);
+    const names = formatNames(players, 3);
+    return truncateText(players.length === 1 ? abbreviateLongName(names) : names, 34);
+  }
 
   if (summary.games.length > 0 && summary.goalCount === 0) {
     return (

@@ -32,7 +32,7 @@ export function DraftPlayerRow({
         className="flex-1 flex-row items-center gap-3 py-2.5 pl-4"
       >
         <Avatar person={player} size="small" />
-        <Text weight="semibold" numberOfLines={2} className="flex-1">
+        <Text weight="semibold" numberOfLines={2} className="min-w-0 flex-1">
           {player.displayName}
         </Text>
         {player.isGuest && <Badge label={t('teams.guest')} />}
