@@ -163,3 +163,11 @@ test('the invite sheet copies the link of a regenerated code', async ({ server, 
     `${server.url}/join/${inviteCode}`,
   );
 });
+
+test('a member is not offered the Add players form', async ({ server, openApp }) => {
+  const group = await createTestGroup(server, { memberCount: 1 });
+
+  const page = await openApp(group.members[0], `/group/${group.id}/add-players`);
+
+  await expect(getVisibleText(page, 'Only an admin of this group can do that.')).toBeVisible();
+});

@@ -116,3 +116,15 @@ test('opening a draft without quota shows the upgrade prompt', async ({ server, 
 
   await expect(getDialog(page)).toContainText('1 Feb');
 });
+
+test('an admin writes the rules without leaving the group page', async ({ server, openApp }) => {
+  const group = await createTestGroup(server);
+  const page = await openApp(group.admin, `/group/${group.id}`);
+
+  await getButton(page, 'Add rules').click();
+  await getDialog(page).getByRole('textbox').fill('Bring a bib.');
+  await getButton(getDialog(page), 'Save').click();
+
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(getVisibleText(page, 'Bring a bib.')).toBeVisible();
+});

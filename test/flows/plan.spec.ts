@@ -27,6 +27,18 @@ test('upgrading in the prompt allows a fifth matchday', async ({ server, openApp
   await expect(page).toHaveURL(/\/matchday\//);
 });
 
+test('the form shows no limit message after an upgrade', async ({ server, openApp }) => {
+  const group = await createTestGroup(server);
+  await Promise.all(Array.from({ length: 4 }, () => group.createMatchday()));
+  const page = await openApp(group.admin, `/group/${group.id}/new-matchday`);
+  await getButton(page, 'Save and tell the group').click();
+
+  await getButton(getDialog(page), 'Upgrade to Pro').click();
+
+  await expect(getVisibleText(page, 'Tuesday Football is on Pro')).toBeVisible();
+  await expect(getVisibleText(page, /free plan/i)).toHaveCount(0);
+});
+
 test('the prompt opens above a form sheet, which keeps its input', async ({ server, openApp }) => {
   const group = await createTestGroup(server, { memberCount: 3 });
   const tournament = await createTestTournament(group, 'league', 2);

@@ -129,3 +129,21 @@ test('a matchday finished offline shows its result at once, and voting opens on 
   await goOnline(page);
   await expect(getButton(page, 'Vote for MVP')).toBeVisible();
 });
+
+test('a long one-word team name fits one line at 320 px', async ({ server, openApp }) => {
+  const { bruno, matchday, resultPath } = await createComebackResult(server);
+  await server.db
+    .updateTable('teams')
+    .set({ name: 'Wolverhampton' })
+    .where('id', '=', matchday.teams[0].id)
+    .execute();
+
+  const page = await openApp(bruno, resultPath, { viewport: { width: 320, height: 640 } });
+
+  const teamName = page.getByTestId('result-hero').getByText('Wolverhampton');
+  const layout = await teamName.evaluate((element) => ({
+    lineCount: element.clientHeight / parseFloat(getComputedStyle(element).lineHeight),
+    isTruncated: element.scrollWidth > element.clientWidth,
+  }));
+  expect(layout).toEqual({ lineCount: 1, isTruncated: false });
+});
