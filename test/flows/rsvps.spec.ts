@@ -123,7 +123,7 @@ test('an admin reminds the members without an answer', async ({ server, openApp 
 
   await getButton(page, 'More').click();
   await auditScreen(page, 'matchday-menu');
-  await getButton(page, /^Remind the silent/).click();
+  await getButton(page, /^Send a reminder/).click();
 
   await expect(page.getByRole('alert')).toContainText('Reminded 2 players');
 });
@@ -164,6 +164,18 @@ test("an admin's shared list is numbered, and its link carries the invite", asyn
         `In or out? ${server.url}/matchday/${id}?invite=${inviteCode}`,
       ].join('\n\n'),
     );
+});
+
+test('a link without an invite offers a non-member the code form', async ({ server, openApp }) => {
+  const { createMatchday } = await createTestGroup(server);
+  const { id } = await createMatchday();
+  const page = await openApp(await server.signUp('Rui'), `/matchday/${id}`);
+  await expect(getButton(page, 'Join with a code')).toBeVisible();
+  await auditScreen(page, 'matchday-join-offer');
+
+  await getButton(page, 'Join with a code').click();
+
+  await expect(page.getByLabel('Invite code or link')).toBeVisible();
 });
 
 test('a link with an invite leads a non-member through Join to the matchday', async ({

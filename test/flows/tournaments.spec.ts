@@ -209,7 +209,7 @@ test("the admin's pick after a drawn knockout game plays the final", async ({
 
   await expect(memberPage.getByTestId('champions')).toContainText('Bears');
   await memberPage.getByRole('tab', { name: 'Fixtures' }).click();
-  await expect(getPairing(memberPage, 'Tigers 1–1 Bears. Bears won the tie-break')).toBeVisible();
+  await expect(getPairing(memberPage, 'Tigers 1–1 Bears. Bears went through')).toBeVisible();
   await expect(getPairing(memberPage, 'Lions 0–1 Bears')).toBeVisible();
   await auditScreen(memberPage, 'tournament-fixtures');
 });

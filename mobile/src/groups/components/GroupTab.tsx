@@ -18,6 +18,7 @@ export function GroupTab({ groupId, children, ...screen }: GroupTabProps) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const group = useGroup(groupId);
+  const isMember = group.data?.viewer.role === 'member';
   return (
     <Screen
       {...screen}
@@ -27,7 +28,7 @@ export function GroupTab({ groupId, children, ...screen }: GroupTabProps) {
       actions={
         <IconButton
           icon="settings-outline"
-          label={t('groups.settings')}
+          label={t(isMember ? 'settings.memberTitle' : 'groups.settings')}
           onPress={() => navigation.navigate('Settings', { groupId })}
         />
       }

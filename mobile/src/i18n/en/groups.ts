@@ -34,7 +34,7 @@ export const groups = {
     fullBody: 'Its free plan has no room for a new player. Ask an admin to make room or upgrade.',
     submit: 'Join group',
     submitClaim: 'Join as {{player}}',
-    joined: "You're in {{group}}",
+    joined: 'You joined {{group}}',
   },
   pending: {
     body: "Waiting for an admin to confirm that you're {{player}}. We'll tell you when they have.",

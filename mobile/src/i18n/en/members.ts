@@ -31,7 +31,7 @@ export const members = {
   remove: {
     action: 'Remove from group',
     title: 'Remove {{name}}?',
-    body: 'Their spots in upcoming games are freed, and their results stay. Only an admin can bring them back.',
+    body: 'Their spots in upcoming matchdays are freed, and their results stay. Only an admin can bring them back.',
     confirm: 'Remove',
     done: '{{name}} was removed',
   },

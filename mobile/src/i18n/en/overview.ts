@@ -44,7 +44,7 @@ export const overview = {
     done: 'Done',
     inviteHint: 'Share the code, or paste the names from your chat.',
     addNames: 'Paste a list of names',
-    addNamesHint: 'Everyone is in at once, with or without the app',
+    addNamesHint: 'Adds everyone at once, with or without the app',
     regulars: 'Mark regulars',
     regularsHint: 'Optional. They get first pick of the spots.',
     scheduleHint: 'Pick a time and a pitch. It can repeat weekly.',

@@ -2,7 +2,7 @@ export const results = {
   title: 'Result',
   share: 'Share',
   fullTime: 'Full time',
-  advances: '{{team}} win the tie',
+  advances: '{{team}} went through',
   scoreLine: '{{home}} {{homeScore}}–{{awayScore}} {{away}}',
   edited: 'Result edited {{time}}',
   unknownPlayer: 'a former player',
@@ -108,7 +108,7 @@ export const results = {
   history: {
     emptyTitle: 'No results yet',
     emptyBody: 'Every finished matchday is kept here, with its score, scorers and photo.',
-    schedule: 'Schedule a matchday',
+    schedule: 'Schedule a game',
     seeMatchdays: 'See upcoming matchdays',
     cancelled: 'Cancelled',
   },

@@ -151,7 +151,7 @@ export const rsvps = {
     noShowTitle: 'Mark {{name}} as a no-show?',
     noShowBody: "The games played so far won't count for them, and they can't vote for awards.",
     undoNoShow: 'Turned up after all',
-    remove: 'Remove from the game',
+    remove: 'Remove from the matchday',
     removeGuest: 'Remove guest',
     removeTitle: 'Remove {{name}}?',
     removeBody: 'They move to Out. Any goals, assists and tackles stay theirs.',
@@ -175,7 +175,7 @@ export const rsvps = {
   },
   remind: {
     action: 'Remind',
-    menu: 'Remind the silent',
+    menu: 'Send a reminder',
     hint: "Asks everyone who hasn't answered.",
     sent_one: 'Reminded 1 player',
     sent_other: 'Reminded {{count}} players',
@@ -201,7 +201,7 @@ export const rsvps = {
     answerLink: 'In or out? {{url}}',
   },
   outsider: {
-    title: 'Join the group to see this game',
+    title: 'Join the group to see this matchday',
     body: "This matchday is for its group's members, or it no longer exists. Ask an admin for the 6-character code.",
     joinByCode: 'Join with a code',
   },

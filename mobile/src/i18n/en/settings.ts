@@ -5,7 +5,7 @@ export const settings = {
   name: 'Name',
   presets: 'Common choices',
   rules: {
-    title: 'Rules and information',
+    title: 'Rules and info',
     label: 'Rules',
     empty: 'None yet',
     hint: 'Every member sees this on the group page.',
@@ -48,7 +48,7 @@ export const settings = {
   leave: {
     action: 'Leave group',
     title: 'Leave {{group}}?',
-    body: 'Your spots in upcoming games are freed, and your results stay. You can come back with an invite.',
+    body: 'Your spots in upcoming matchdays are freed, and your results stay. You can come back with an invite.',
     lastAdmin: "You're the only admin. Make someone else an admin first, or delete the group.",
     chooseAdmin: 'Choose a new admin',
     done: 'You left {{group}}',

@@ -42,7 +42,7 @@ export const tournaments = {
   toBeDecided: 'To be decided',
   versus: 'v',
   live: 'Live',
-  advancesAfterDraw: '{{name}} won the tie-break',
+  advancesAfterDraw: '{{name}} went through',
   winnerMissing: 'A draw: an admin still has to pick the winner',
   matchdays: {
     title: 'Matchdays',
