@@ -16,10 +16,20 @@ const untranspiledPackages = [
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  testMatch: ['<rootDir>/test/*.test.{ts,tsx}', `<rootDir>/test/${platform}/*.test.tsx`],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.js'],
+  testEnvironment: '@shopify/react-native-skia/jestEnv.js',
+  testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+  ],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/native-mocks.js',
+    '<rootDir>/test/support/test-hooks.js',
+  ],
+  clearMocks: true,
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${untranspiledPackages.join('|')})`],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/empty-module.js',
@@ -30,8 +40,8 @@ const createProject = (platform) => ({
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
-  globalSetup: '<rootDir>/test/support/start-server.js',
-  globalTeardown: '<rootDir>/test/support/stop-server.js',
+  globalSetup: '<rootDir>/test/support/global-setup.js',
+  globalTeardown: '<rootDir>/test/support/global-teardown.js',
   maxWorkers: 2,
   testTimeout: 120_000,
 };

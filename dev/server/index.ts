@@ -1,4 +1,5 @@
 export { sendRequest, createClient, createPhotoForm, signUp, type Client } from './client';
+export { startControlPage } from './control-page';
 export { dropDatabase, ensureDatabase } from './database';
 export { startLocalServer } from './local-server';
 export { createMovableClock } from './stand-ins/clock';

@@ -3,7 +3,8 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
-import { renderApp, seed } from './support/render-app';
+import { renderApp } from './support/render-app';
+import { seed } from './support/server';
 
 const message = {
   noticeId: randomUUID(),
@@ -34,7 +35,6 @@ async function receivePush() {
 }
 
 beforeEach(() => {
-  jest.clearAllMocks();
   onlineManager.setOnline(true);
   setPermission('granted');
 });
@@ -86,7 +86,8 @@ test('the inbox opens the system settings when the permission is blocked', async
 });
 
 test('the permission is requested at the first RSVP, not at launch', async () => {
-  setPermission('undetermined');
+  // The status that each system reports before its first prompt.
+  setPermission(Platform.select({ android: 'denied', ios: 'undetermined' }));
   await renderApp(`/matchday/${seed.ids.open}`);
   const inButton = await screen.findByRole('button', { name: 'In' });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();

@@ -1,7 +1,7 @@
 import type { PushMessage } from '../services';
 
 /** With `blocked`, the system shows no prompt, and only its settings can grant the permission. */
-type NotificationPermission = 'granted' | 'undetermined' | 'denied' | 'blocked';
+type NotificationPermission = 'granted' | 'requestable' | 'blocked';
 
 export type LocalNotifications = {
   getPermission: () => Promise<NotificationPermission>;

@@ -28,8 +28,10 @@ async function ensureChannel() {
 
 export const notifications: LocalNotifications = {
   async getPermission() {
-    const { granted, canAskAgain, status } = await Notifications.getPermissionsAsync();
-    return granted || canAskAgain ? status : 'blocked';
+    // `status` is unusable: from version 13, Android reports `denied` before the first prompt.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'requestable' : 'blocked';
   },
 
   async requestPermission() {

@@ -19,7 +19,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID 
 jest.mock('expo-linking', () => ({
   createURL: (path) => `fullside:/${path}`,
   getLinkingURL: jest.fn(),
-  openURL: jest.fn(),
+  clearInitialURL: () => require('expo-linking').getLinkingURL.mockReturnValue(null),
 }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'Europe/Lisbon' }],
@@ -50,6 +50,18 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
 }));
+
+// Modules whose calls the tests assert on.
+jest.mock('expo-document-picker');
+jest.mock('expo-haptics');
+jest.mock('expo-image-picker');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+// jest-expo's image loader still has the callback signature, which React Native no longer calls.
+jest
+  .spyOn(require('react-native').Image, 'getSize')
+  .mockImplementation((_uri, onSuccess) => onSuccess(1600, 1200));
 
 // Unlike React Native's WebSocket, `ws` throws on an error event that has no listener.
 globalThis.WebSocket = class extends require('ws') {

@@ -25,8 +25,10 @@ export function KeyboardStickyFooter({ children }: WrapperProps) {
 }
 
 export function KeyboardAvoidingContainer({ children }: WrapperProps) {
+  // The keyboard covers the bottom inset, which the content already pads.
+  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={{ flex: 1 }}>
       {children}
     </KeyboardAvoidingView>
   );

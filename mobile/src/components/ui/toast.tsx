@@ -1,6 +1,7 @@
+import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastShowParams } from 'react-native-toast-message';
 import { getErrorMessage } from '../../api';
 import { Surface } from '../../theme';
 import { IconTile, type IconName, type Tint } from './Icon';
@@ -9,15 +10,19 @@ import { Touchable } from './Touchable';
 
 type ToastOptions = { body?: string; icon?: IconName; tint?: Tint; onPress?: () => void };
 
+let visibleToast: ToastShowParams | undefined;
+
 /** A short message at the top of the screen. By default it says that something went well. */
 export function showToast(title: string, options: ToastOptions = {}) {
   AccessibilityInfo.announceForAccessibility(title);
-  Toast.show({
+  visibleToast = {
     type: 'banner',
     text1: title,
     props: options,
     visibilityTime: options.tint ? 6000 : 3000,
-  });
+    onHide: () => (visibleToast = undefined),
+  };
+  Toast.show(visibleToast);
 }
 
 export const showErrorToast = (error: unknown) =>
@@ -56,7 +61,13 @@ function Banner({ text1, isVisible, hide, props }: ToastConfigParams<ToastOption
 
 const config = { banner: (params: ToastConfigParams<ToastOptions>) => <Banner {...params} /> };
 
+function restoreVisibleToast() {
+  if (visibleToast) Toast.show(visibleToast);
+}
+
 export function ToastHost() {
+  // A sheet's host unmounts with the sheet, so its toast moves to the host underneath.
+  useEffect(() => restoreVisibleToast, []);
   // Below the title bar, so that Back stays in reach.
   return <Toast type="banner" config={config} topOffset={useSafeAreaInsets().top + 64} />;
 }

@@ -13,7 +13,7 @@ function usePermissionPrompt() {
   const { permission, requestPermission } = useNotificationPermission();
   const isAnswering = useQueuedActions().some(({ action }) => action.type === 'answer');
   useEffect(() => {
-    if (isAnswering && permission === 'undetermined') requestPermission();
+    if (isAnswering && permission === 'requestable') requestPermission();
   }, [isAnswering, permission, requestPermission]);
 }
 

@@ -30,7 +30,11 @@ export function LiveGame(props: FixtureProps) {
       layout="fixed"
       footer={recorder && <RecorderBar {...props} recorder={recorder} />}
     >
-      <ScrollView tabIndex={0} stickyHeaderIndices={height >= minHeightForStickyScore ? [0] : []}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={height >= minHeightForStickyScore ? [0] : []}
+      >
         <View className="bg-page px-5 pb-2 pt-1">
           <Stripes />
           <Scoreboard {...props}>
