@@ -31,6 +31,7 @@ test("history groups matchdays by the date in the group's zone", async ({ server
   const { group, bruno } = await createComebackResult(server);
   await createCancelledMatchday(group, '2027-01-12T09:00:00Z');
   await createCancelledMatchday(group, '2027-01-05T20:00:00Z');
+  server.clock.set('2027-01-13T12:00Z');
 
   const page = await openApp(bruno, `/group/${group.id}/history`, { timezoneId: 'Asia/Tokyo' });
 

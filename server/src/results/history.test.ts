@@ -57,9 +57,16 @@ test('an open matchday is not listed', async () => {
   expect(await group.admin.get(path)).toEqual({ items: [], nextCursor: null });
 });
 
+test('a cancelled matchday is not listed before its kickoff', async () => {
+  const { group, path } = await createGroupWithTeams();
+  await createCancelledMatchday(group);
+
+  expect((await group.admin.get(path)).items).toEqual([]);
+});
+
 test('a matchday cancelled during play is listed without a score', async () => {
   const { group, teams, path } = await createGroupWithTeams();
-  const { id } = await group.createMatchday({}, group.players);
+  const { id } = await group.createMatchday({ startsAt: server.clock.now() }, group.players);
   const { fixtures } = await startMatchday(group.admin, id, teams);
   await playFixture(group.admin, fixtures[0].id, [{ player: group.admin }]);
   await group.admin.post(`/matchdays/${id}/cancel`, { reason: 'Lights failed' });

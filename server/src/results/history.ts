@@ -7,9 +7,10 @@ import { loadSheets } from '../sheet';
 
 const pageSize = 15;
 
-/** Returns finished and cancelled matchdays, newest first, starting after the one with id `cursor`. */
+/** Finished and past cancelled matchdays, newest first, starting after the one with id `cursor`. */
 export async function readHistory(
   db: Db,
+  now: Date,
   groupId: string,
   cursor?: string,
 ): Promise<Page<HistoryEntry>> {
@@ -19,7 +20,7 @@ export async function readHistory(
     .selectFrom('matchdays')
     .select('id')
     .where('groupId', '=', groupId)
-    .where('state', 'in', ['finished', 'cancelled'])
+    .where(sql<boolean>`(state = 'finished' or (state = 'cancelled' and starts_at <= ${now}))`)
     .$if(cursor !== undefined, (query) => query.where(isAfterCursor))
     .orderBy('startsAt', 'desc')
     .orderBy('id', 'desc')

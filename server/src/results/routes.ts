@@ -61,6 +61,7 @@ export const resultRoutes: Routes = (app) => {
         response: { 200: HistoryPage },
       },
     },
-    ({ member, query }) => readHistory(app.context.db, member.groupId, query.cursor),
+    ({ member, query }) =>
+      readHistory(app.context.db, app.context.clock.now(), member.groupId, query.cursor),
   );
 };
