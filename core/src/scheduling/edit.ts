@@ -1,3 +1,4 @@
+import { releaseSpot } from '../members';
 import { Refusal } from '../refusals/refusal';
 import { settleSpots, spotMovesBetween } from '../spots';
 import { toWallTime } from '../time';
@@ -12,8 +13,11 @@ export const canEditMatchday = ({ state }: HasState) =>
 /** Whether `spotLimit` and `teamCount` can still change. */
 export const canResizeMatchday = ({ state }: HasState) => state === 'draft' || state === 'open';
 
-/** Members cannot see a draft, and those in a live matchday are already at the venue. */
-export const shouldAnnounceEdit = ({ state }: HasState) => state === 'open' || state === 'locked';
+/** False for a draft, a live matchday, and one that is overdue both before and after the edit. */
+export function shouldAnnounceEdit(before: MatchdaySheet, after: MatchdaySheet, now: Date) {
+  const staysOverdue = isMatchdayOverdue(before, now) && isMatchdayOverdue(after, now);
+  return (after.state === 'open' || after.state === 'locked') && !staysOverdue;
+}
 
 /** Cancelling a draft or an overdue matchday changes nobody's plans. */
 export const shouldAnnounceCancellation = (sheet: MatchdaySheet, now: Date) =>
@@ -24,7 +28,14 @@ function clearCheckIns(sheet: MatchdaySheet): MatchdaySheet {
   return { ...sheet, confirmed: clear(sheet.confirmed), waitlist: clear(sheet.waitlist) };
 }
 
-/** Applies `changes` and settles the lists. Every RSVP is kept. */
+/** A past matchday keeps the members who have left, until it is rescheduled. */
+function releaseInactivePlayers(sheet: MatchdaySheet, now: Date) {
+  return sheet.players
+    .filter(({ active }) => !active)
+    .reduce((current, { membershipId }) => releaseSpot(current, membershipId, now), sheet);
+}
+
+/** Applies `changes` and settles the lists. Every active player's RSVP is kept. */
 export function applyMatchdayEdit(
   sheet: MatchdaySheet,
   changes: Partial<MatchdayDetails>,
@@ -51,6 +62,7 @@ export function applyMatchdayEdit(
   const getDate = ({ startsAt }: MatchdaySheet) => toWallTime(startsAt, sheet.timeZone).date;
   if (getDate(edited) !== getDate(sheet)) edited = clearCheckIns(edited);
 
+  if (!isMatchdayOverdue(edited, now)) edited = releaseInactivePlayers(edited, now);
   return settleSpots(edited, now);
 }
 

@@ -1,4 +1,9 @@
-import { findPlayer, previewMatchdayEdit, type SpotMoveKind } from '@fullside/core';
+import {
+  findPlayer,
+  previewMatchdayEdit,
+  shouldAnnounceEdit,
+  type SpotMoveKind,
+} from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { getChangedDetails, getStartsAt, type MatchdayForm } from './form-values';
 
@@ -15,6 +20,7 @@ export function getEditPreview(matchday: Matchday, form: MatchdayForm, now: Date
 
   return {
     hasChanges: Object.keys(changes).length > 0,
+    isAnnounced: shouldAnnounceEdit(matchday, { ...matchday, ...changes }, now),
     promotedNames: getNames('promoted'),
     demotedNames: getNames('demoted'),
   };

@@ -1,4 +1,4 @@
-import { shouldAnnounceEdit, formatKickoff, isMatchdayOverdue, toMs } from '@fullside/core';
+import { shouldAnnounceEdit, formatKickoff, toMs } from '@fullside/core';
 import type { MatchdaySheet } from '@fullside/core/wire';
 import type { Change } from '../db';
 import { notifyAbout } from '../notices';
@@ -11,8 +11,7 @@ export async function announceOpening(change: Change, sheet: MatchdaySheet) {
 }
 
 export async function announceEdit(change: Change, before: MatchdaySheet, after: MatchdaySheet) {
-  const staysOverdue = [before, after].every((sheet) => isMatchdayOverdue(sheet, change.now));
-  if (!shouldAnnounceEdit(after) || staysOverdue) return;
+  if (!shouldAnnounceEdit(before, after, change.now)) return;
 
   const hasChanged = (field: keyof MatchdaySheet) => before[field] !== after[field];
   const formatChange = (getValue: (sheet: MatchdaySheet) => string | number) =>

@@ -60,3 +60,12 @@ test('moving an overdue matchday into the future is announced', async () => {
 
   expect(await getNoticeKinds(confirmedPlayer)).toEqual(['matchday_moved', 'matchday_opened']);
 });
+
+test('moving an overdue matchday into the future frees the spot of a member who left', async () => {
+  const { path, admin, confirmedPlayer, waitingPlayer } = await createOverdueMatchday();
+  await confirmedPlayer.delete('/me');
+
+  const { confirmed } = await admin.patch(path, { startsAt: addDays(server.clock.now(), 2) });
+
+  expect(confirmed.at(-1).membershipId).toBe(waitingPlayer.membershipId);
+});

@@ -1,9 +1,4 @@
-import {
-  shouldAnnounceEdit,
-  canResizeMatchday,
-  formatKickoff,
-  type MatchdayState,
-} from '@fullside/core';
+import { canResizeMatchday, formatKickoff } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -33,7 +28,7 @@ function MovesCallout({ kind, names }: { kind: keyof typeof moveStyles; names: s
   return <Callout {...moveStyles[kind]} title={title} text={names.join(', ')} />;
 }
 
-function EditFooter({ form, state }: { form: MatchdayForm; state: MatchdayState }) {
+function EditFooter({ form, isAnnounced }: { form: MatchdayForm; isAnnounced: boolean }) {
   const { t } = useTranslation();
   return (
     <>
@@ -44,7 +39,7 @@ function EditFooter({ form, state }: { form: MatchdayForm; state: MatchdayState 
           label={t('matchdays.edit.appliesToSeries')}
         />
       )}
-      {shouldAnnounceEdit({ state }) && (
+      {isAnnounced && (
         <Text variant="caption" color="muted" className="text-center">
           {t('matchdays.edit.announcement')}
         </Text>
@@ -71,7 +66,11 @@ export function EditMatchdayForm({ matchday }: { matchday: Matchday }) {
       navigation.dispatch(StackActions.popTo('Matchday', { matchdayId: id }));
     },
   });
-  const { hasChanges, promotedNames, demotedNames } = getEditPreview(matchday, form, now);
+  const { hasChanges, isAnnounced, promotedNames, demotedNames } = getEditPreview(
+    matchday,
+    form,
+    now,
+  );
 
   async function confirmAndSubmit() {
     const confirmed =
@@ -91,7 +90,7 @@ export function EditMatchdayForm({ matchday }: { matchday: Matchday }) {
       title={t('matchdays.edit.title')}
       subtitle={formatKickoff(matchday.startsAt, timeZone)}
       submitLabel={t('matchdays.edit.submit')}
-      footer={hasChanges && <EditFooter form={form} state={state} />}
+      footer={hasChanges && <EditFooter form={form} isAnnounced={isAnnounced} />}
     >
       <KickoffFields form={form} timeZone={timeZone} />
       {state === 'open' && <PriorityCallout group={matchday} values={form.values} />}
