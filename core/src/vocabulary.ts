@@ -4,8 +4,7 @@ export type Role = (typeof roles)[number];
 export const matchdayStates = ['draft', 'open', 'locked', 'live', 'finished', 'cancelled'] as const;
 export type MatchdayState = (typeof matchdayStates)[number];
 
-export const rsvpStatuses = ['in', 'waitlist', 'out'] as const;
-export type RsvpStatus = (typeof rsvpStatuses)[number];
+export type RsvpStatus = 'in' | 'waitlist' | 'out';
 
 export const teamColors = ['orange', 'blue', 'green', 'white'] as const;
 export type TeamColor = (typeof teamColors)[number];

@@ -1,6 +1,6 @@
 import { monthInZone } from '@fullside/core';
 import type { DuesGrid, Finances, LedgerEntry, Page, Payment } from '@fullside/core/wire';
-import sharp from 'sharp';
+import { createSolidPhoto } from './results';
 import { createTestGroup, type TestMember } from './test-group';
 import type { TestServer } from './test-server';
 
@@ -51,7 +51,4 @@ export async function createDuesGroup(server: TestServer) {
   };
 }
 
-export const createReceiptImage = () =>
-  sharp({ create: { width: 300, height: 400, channels: 3, background: 'wheat' } })
-    .jpeg()
-    .toBuffer();
+export const createReceiptImage = () => createSolidPhoto('wheat', 300, 400);

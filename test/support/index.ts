@@ -11,5 +11,4 @@ export * from './test-series';
 export * from './test-server';
 export * from './tournaments';
 export * from './results';
-export * from './played-sheet';
 export * from './production-server';

@@ -1,5 +1,5 @@
 import { applyPlay, completeTeams, toTeamInputs, type PlayAction } from '@fullside/core';
-import type { MatchdaySheet } from '@fullside/core/wire';
+import type { EventBody, MatchdaySheet } from '@fullside/core/wire';
 import { applyAnswers, createOpenSheet } from './open-sheet';
 
 export const kickoffTime = new Date('2027-01-12T20:00Z');
@@ -26,4 +26,37 @@ export function createStartedSheet(rosters = ['AB', 'CD']) {
     { type: 'lock', body: { teams: createTeams(rosters) } },
     { type: 'start', body: { fixtureIds } },
   ]);
+}
+
+/** `orange` is A and B, `blue` is C and D, and `green` is E and F. */
+export const createThreeTeamSheet = () => createStartedSheet(['AB', 'CD', 'EF']);
+
+export const createKickoffActions = (
+  fixtureId: string,
+  [homeTeamId, awayTeamId]: [string, string],
+): PlayAction[] => [
+  { type: 'addFixture', body: { id: fixtureId, homeTeamId, awayTeamId } },
+  { type: 'startFixture', fixtureId },
+];
+
+type TestGame = { teamIds?: [string, string]; events: Partial<EventBody>[] };
+
+/** Plays `games` on `createThreeTeamSheet` and finishes it. An event is a goal by default. */
+export function createFinishedSheet(games: TestGame[]) {
+  const actions = games.flatMap(
+    ({ teamIds = ['orange', 'blue'], events }, gameIndex): PlayAction[] => {
+      const fixtureId = `game-${gameIndex}`;
+      return [
+        ...createKickoffActions(fixtureId, teamIds),
+        ...events.map((event, eventIndex): PlayAction => ({
+          type: 'putEvent',
+          fixtureId,
+          eventId: `${fixtureId}-event-${eventIndex}`,
+          body: { type: 'goal', ...event },
+        })),
+        { type: 'finishFixture', fixtureId },
+      ];
+    },
+  );
+  return applyActions(createThreeTeamSheet(), [...actions, { type: 'finish' }]);
 }

@@ -1,4 +1,9 @@
-import { applyActions, createStartedSheet, kickoffTime } from '@fullside/test';
+import {
+  applyActions,
+  createKickoffActions,
+  createStartedSheet,
+  kickoffTime,
+} from '@fullside/test';
 import { describe, expect, test } from 'vitest';
 import { clearFixtureResult, getSideIds, suggestNextGame } from '.';
 import { Refusal } from '../refusals/refusal';
@@ -15,8 +20,7 @@ function createGameActions(fixtureId, [homeTeamId, awayTeamId, winnerId]) {
     body: { type: 'goal', teamId: winnerId },
   };
   return [
-    { type: 'addFixture', body: { id: fixtureId, homeTeamId, awayTeamId } },
-    startGame(fixtureId),
+    ...createKickoffActions(fixtureId, [homeTeamId, awayTeamId]),
     ...(winnerId ? [goal] : []),
     { type: 'finishFixture', fixtureId },
   ];

@@ -1,4 +1,4 @@
-import { applyPlayActions, createKickoffActions, createThreeTeamSheet } from '@fullside/test';
+import { applyActions, createKickoffActions, createThreeTeamSheet } from '@fullside/test';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { summarizeResult, toMatchdayResult } from './summary';
@@ -84,7 +84,7 @@ function assertForAllMatchdays(check) {
     commandsArbitrary,
     (liveCommands, corrections) => {
       const games = [];
-      const sheet = applyPlayActions(createThreeTeamSheet(), [
+      const sheet = applyActions(createThreeTeamSheet(), [
         ...liveCommands.flatMap((command) => applyCommand(games, command)),
         { type: 'finish' },
         ...corrections.flatMap((command) => applyCommand(games, command)),

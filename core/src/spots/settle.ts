@@ -9,7 +9,7 @@ export function priorityUntil({ startsAt, priorityWindowHours }: PriorityRule, n
   return priorityWindowHours > 0 && now < end ? end : null;
 }
 
-export const byAnswerOrder = (a: Rsvp, b: Rsvp) => a.answerOrder - b.answerOrder;
+const byAnswerOrder = (a: Rsvp, b: Rsvp) => a.answerOrder - b.answerOrder;
 
 /** Puts the lists right: nobody over the limit, and no eligible player beside a free spot. */
 export function settleSpots<Sheet extends MatchdaySheet>(sheet: Sheet, now: Date): Sheet {

@@ -3,8 +3,7 @@ import type { PlayerRating } from '../wire';
 /** How many of a player's latest attended matchdays count toward the rating. */
 export const ratedMatchdayCount = 5;
 
-/** For a player who joined after the ratings were fetched: the default skill. */
-const fallbackRating = 5;
+export const defaultSkill = 5;
 
 /** `contributions` holds goals + assists for each attended matchday, newest first. */
 export function calculateRating(skill: number, contributions: readonly number[]) {
@@ -13,8 +12,9 @@ export function calculateRating(skill: number, contributions: readonly number[])
   return skill + (0.5 * recent.reduce((sum, count) => sum + count, 0)) / recent.length;
 }
 
+/** A player who joined after `ratings` was fetched has `defaultSkill`. */
 export function getRating(ratings: readonly PlayerRating[], membershipId: string) {
-  return ratings.find((entry) => entry.membershipId === membershipId)?.rating ?? fallbackRating;
+  return ratings.find((entry) => entry.membershipId === membershipId)?.rating ?? defaultSkill;
 }
 
 /** The sum of the players' ratings, rounded to two decimals. */

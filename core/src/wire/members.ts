@@ -23,7 +23,7 @@ export const Membership = z.object({
 });
 export type Membership = z.infer<typeof Membership>;
 
-export const GroupMemberParams = IdParams.extend({ membershipId: id });
+export const MembershipParams = IdParams.extend({ membershipId: id });
 
 export const MembershipChanges = z
   .object({

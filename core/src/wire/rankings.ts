@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, Id, IdParams, Instant } from './fields';
+import { Id, Instant } from './fields';
 import { Matchday, Player } from './matchday';
 
 export const PlayerStats = z.object({
@@ -20,8 +20,6 @@ export const RankedPlayer = Player.omit({ isGuest: true, hasAccount: true }).ext
   ...PlayerStats.shape,
 });
 export type RankedPlayer = z.infer<typeof RankedPlayer>;
-
-export const PlayerHistoryParams = IdParams.extend({ membershipId: id });
 
 export const PlayerMatchday = PlayerStats.extend({
   id: Id.describe("The matchday's id."),

@@ -27,8 +27,6 @@ export const NewGuest = z.object({
 });
 export type NewGuest = z.infer<typeof NewGuest>;
 
-export const GuestParams = z.object({ id, membershipId: id });
-
 export const RosterChange = z.discriminatedUnion('type', [
   z
     .object({ type: z.literal('assign'), membershipId: id, teamId: id })

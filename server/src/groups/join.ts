@@ -1,9 +1,9 @@
-import { freePlan, Refusal } from '@fullside/core';
+import { hasCapacity, Refusal } from '@fullside/core';
 import type { InvitePreview, JoinReply } from '@fullside/core/wire';
 import type { Context } from '../context';
 import type { Change, Db } from '../db';
 import { createClaim, listActiveMembers, reactivateMember } from '../members';
-import { assertMemberCapacity, buildPlanSql } from '../plan';
+import { assertMemberCapacity, readUsage } from '../plan';
 import { lockGroup } from '../sheet';
 import { readGroup } from './queries';
 
@@ -26,18 +26,19 @@ export async function previewInvite(
   const membership = await findOwnMembership(db, userId, groupId);
   const members = await listActiveMembers(db, groupId);
   const group = await db
-    .selectFrom('groups as g')
-    .select(['name', buildPlanSql('g.id', clock.now()).as('plan')])
+    .selectFrom('groups')
+    .select(['id', 'name', 'timeZone'])
     .where('id', '=', groupId)
     .executeTakeFirstOrThrow();
 
+  const usage = await readUsage(db, clock.now(), group);
   const claimable = membership ? [] : members.filter((member) => !member.userId);
   return {
     groupId,
     groupName: group.name,
     memberCount: members.length,
     isMember: membership?.active ?? false,
-    isFull: group.plan === 'free' && members.length >= freePlan.members,
+    isFull: !hasCapacity(usage.members),
     claimablePlayers: claimable.map(({ id, displayName }) => ({ membershipId: id, displayName })),
   };
 }

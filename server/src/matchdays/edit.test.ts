@@ -5,7 +5,7 @@ const server = await startTestServer();
 afterAll(() => server.close());
 
 /** A matchday for which every member has answered In. */
-async function setUp({ memberCount = 1, spotLimit = 10, state = 'open' } = {}) {
+async function createAnsweredMatchday({ memberCount = 1, spotLimit = 10, state = 'open' } = {}) {
   const group = await createTestGroup(server, { memberCount });
   const { id } = await group.createMatchday({ spotLimit }, group.members);
   await server.db.updateTable('matchdays').set({ state }).where('id', '=', id).execute();
@@ -19,7 +19,7 @@ async function getChangeNotices(member) {
 
 describe('editing', () => {
   test('a move keeps every RSVP', async () => {
-    const { admin, path } = await setUp({ memberCount: 3, spotLimit: 2 });
+    const { admin, path } = await createAnsweredMatchday({ memberCount: 3, spotLimit: 2 });
     const { confirmed, waitlist } = await admin.get(path);
     const startsAt = '2027-01-14T21:00:00.000Z';
 
@@ -29,7 +29,7 @@ describe('editing', () => {
   });
 
   test('a move is mailed with the old and new values', async () => {
-    const { admin, members, path } = await setUp();
+    const { admin, members, path } = await createAnsweredMatchday();
 
     await admin.patch(path, { startsAt: '2027-01-14T21:00:00Z', venue: 'Pavilhão' });
     await server.drainJobs();
@@ -43,7 +43,7 @@ describe('editing', () => {
   });
 
   test('a new spot limit is announced with the old and new values', async () => {
-    const { admin, members, path } = await setUp();
+    const { admin, members, path } = await createAnsweredMatchday();
 
     await admin.patch(path, { spotLimit: 12 });
 
@@ -53,7 +53,7 @@ describe('editing', () => {
   });
 
   test('the same kickoff with another UTC offset announces nothing', async () => {
-    const { admin, members, path } = await setUp();
+    const { admin, members, path } = await createAnsweredMatchday();
 
     await admin.patch(path, { startsAt: '2027-01-12T17:00:00-03:00' });
 
@@ -61,7 +61,7 @@ describe('editing', () => {
   });
 
   test('raising the limit from 2 to 4 confirms the first two of three waiting', async () => {
-    const { admin, members, path } = await setUp({ memberCount: 5, spotLimit: 2 });
+    const { admin, members, path } = await createAnsweredMatchday({ memberCount: 5, spotLimit: 2 });
 
     const { confirmed } = await admin.patch(path, { spotLimit: 4 });
 
@@ -69,7 +69,7 @@ describe('editing', () => {
   });
 
   test('lowering the limit demotes and notifies the most recently confirmed', async () => {
-    const { admin, members, path } = await setUp({ memberCount: 4, spotLimit: 3 });
+    const { admin, members, path } = await createAnsweredMatchday({ memberCount: 4, spotLimit: 3 });
 
     const { waitlist } = await admin.patch(path, { spotLimit: 2 });
 
@@ -78,7 +78,7 @@ describe('editing', () => {
   });
 
   test('a locked matchday can change its venue', async () => {
-    const { admin, path } = await setUp({ state: 'locked' });
+    const { admin, path } = await createAnsweredMatchday({ state: 'locked' });
 
     const matchday = await admin.patch(path, { venue: 'Pavilhão', spotLimit: 10 });
 
@@ -91,7 +91,7 @@ describe('editing', () => {
     ['finished', { venue: 'Pavilhão' }, 'edit_closed'],
     ['cancelled', { venue: 'Pavilhão' }, 'edit_closed'],
   ])('a %s matchday refuses %o', async (state, changes, code) => {
-    const { admin, path } = await setUp({ state });
+    const { admin, path } = await createAnsweredMatchday({ state });
 
     const response = await admin.request('PATCH', path, changes);
 
@@ -101,7 +101,7 @@ describe('editing', () => {
 
 describe('cancelling', () => {
   test.each(['draft', 'open', 'locked', 'live'])('works in the state %s', async (state) => {
-    const { admin, path } = await setUp({ state });
+    const { admin, path } = await createAnsweredMatchday({ state });
 
     const matchday = await admin.post(`${path}/cancel`);
 
@@ -109,7 +109,7 @@ describe('cancelling', () => {
   });
 
   test('mails the reason to the members', async () => {
-    const { admin, members, path } = await setUp();
+    const { admin, members, path } = await createAnsweredMatchday();
 
     await admin.post(`${path}/cancel`, { reason: 'Pitch flooded' });
     await server.drainJobs();
@@ -132,7 +132,7 @@ describe('cancelling', () => {
   });
 
   test('is idempotent', async () => {
-    const { admin, members, path } = await setUp();
+    const { admin, members, path } = await createAnsweredMatchday();
 
     await admin.post(`${path}/cancel`, { reason: 'Pitch flooded' });
     const { cancelReason } = await admin.post(`${path}/cancel`, { reason: 'Rain' });
@@ -142,7 +142,7 @@ describe('cancelling', () => {
   });
 
   test('is refused for a finished matchday', async () => {
-    const { admin, path } = await setUp({ state: 'finished' });
+    const { admin, path } = await createAnsweredMatchday({ state: 'finished' });
 
     const response = await admin.request('POST', `${path}/cancel`);
 

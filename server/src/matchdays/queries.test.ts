@@ -6,7 +6,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 const server = await startTestServer();
 afterAll(() => server.close());
 
-async function setUp() {
+async function createScheduleGroup() {
   const group = await createTestGroup(server, { pro: true });
   return {
     async addMatchday(startsAt, { state = 'open', ...fields } = {}) {
@@ -23,7 +23,7 @@ const getIds = ({ items }) => items.map(({ id }) => id);
 
 describe('the next matchday', () => {
   test.each(['open', 'locked', 'live'])("is not last week's forgotten %s one", async (state) => {
-    const { addMatchday, getNextMatchdayId } = await setUp();
+    const { addMatchday, getNextMatchdayId } = await createScheduleGroup();
     await addMatchday('2027-01-05T20:00Z', { state });
     const expectedId = await addMatchday('2027-01-12T20:00Z');
 
@@ -31,7 +31,7 @@ describe('the next matchday', () => {
   });
 
   test('is still the one that kicked off an hour ago', async () => {
-    const { addMatchday, getNextMatchdayId } = await setUp();
+    const { addMatchday, getNextMatchdayId } = await createScheduleGroup();
     const expectedId = await addMatchday('2027-01-11T11:00Z');
     await addMatchday('2027-01-12T20:00Z');
 
@@ -39,7 +39,7 @@ describe('the next matchday', () => {
   });
 
   test('is the live one, even if another kicks off earlier', async () => {
-    const { addMatchday, getNextMatchdayId } = await setUp();
+    const { addMatchday, getNextMatchdayId } = await createScheduleGroup();
     await addMatchday('2027-01-11T11:00Z');
     const expectedId = await addMatchday('2027-01-11T12:00Z', { state: 'live' });
 
@@ -47,7 +47,7 @@ describe('the next matchday', () => {
   });
 
   test.each(['draft', 'finished', 'cancelled'])('is never a %s one', async (state) => {
-    const { addMatchday, getNextMatchdayId } = await setUp();
+    const { addMatchday, getNextMatchdayId } = await createScheduleGroup();
     await addMatchday('2027-01-12T20:00Z', { state });
 
     expect(await getNextMatchdayId()).toBeUndefined();
@@ -56,7 +56,7 @@ describe('the next matchday', () => {
 
 describe('the upcoming list', () => {
   test('holds a cancelled matchday only until its kickoff', async () => {
-    const { addMatchday, getMatchdays } = await setUp();
+    const { addMatchday, getMatchdays } = await createScheduleGroup();
     await addMatchday('2027-01-11T11:00Z', { state: 'cancelled' });
     const expectedId = await addMatchday('2027-01-12T20:00Z', { state: 'cancelled' });
 
@@ -64,7 +64,7 @@ describe('the upcoming list', () => {
   });
 
   test('is paged in kickoff order', async () => {
-    const { addMatchday, getMatchdays } = await setUp();
+    const { addMatchday, getMatchdays } = await createScheduleGroup();
     const expectedIds = [];
     for (let days = 12; days > 0; days--)
       expectedIds.unshift(await addMatchday(addDays(server.clock.now(), days)));
@@ -77,7 +77,7 @@ describe('the upcoming list', () => {
   });
 
   test('names the latest result', async () => {
-    const { addMatchday, getMatchdays } = await setUp();
+    const { addMatchday, getMatchdays } = await createScheduleGroup();
     const expectedId = await addMatchday('2027-01-05T20:00Z', { state: 'finished' });
     await addMatchday('2026-12-29T20:00Z', { state: 'finished' });
 
@@ -86,7 +86,7 @@ describe('the upcoming list', () => {
 });
 
 test('the overdue list pages through unfinished past matchdays, latest first', async () => {
-  const { addMatchday, getMatchdays } = await setUp();
+  const { addMatchday, getMatchdays } = await createScheduleGroup();
   await addMatchday('2027-01-12T20:00Z');
   await addMatchday('2027-01-06T20:00Z', { state: 'finished' });
   const expectedIds = [
@@ -103,7 +103,7 @@ test('the overdue list pages through unfinished past matchdays, latest first', a
 
 describe('the defaults', () => {
   test('copy the last matchday to the following week', async () => {
-    const { addMatchday, getMatchdays } = await setUp();
+    const { addMatchday, getMatchdays } = await createScheduleGroup();
     const details = { venue: 'Pavilhão', spotLimit: 15, teamCount: 3, matchLengthMin: 10 };
     await addMatchday('2027-01-12T21:30Z', details);
 
@@ -112,7 +112,7 @@ describe('the defaults', () => {
   });
 
   test('ignore a matchday that was cancelled far ahead', async () => {
-    const { addMatchday, getMatchdays } = await setUp();
+    const { addMatchday, getMatchdays } = await createScheduleGroup();
     await addMatchday('2027-01-12T20:00Z');
     await addMatchday('2028-01-12T20:00Z', { state: 'cancelled' });
 
@@ -120,7 +120,7 @@ describe('the defaults', () => {
   });
 
   test('list each recent venue once, latest first', async () => {
-    const { addMatchday, getMatchdays } = await setUp();
+    const { addMatchday, getMatchdays } = await createScheduleGroup();
     await addMatchday('2027-01-05T20:00Z', { venue: 'Pavilhão' });
     await addMatchday('2027-01-12T20:00Z', { venue: 'Campo da Luz' });
     await addMatchday('2027-01-19T20:00Z', { venue: 'Pavilhão' });

@@ -1,4 +1,10 @@
-import { orderMergePair, Refusal, removeFromRoster, selectRedundantId } from '@fullside/core';
+import {
+  defaultSkill,
+  orderMergePair,
+  Refusal,
+  removeFromRoster,
+  selectRedundantId,
+} from '@fullside/core';
 import { min } from 'date-fns/min';
 import { sql } from 'kysely';
 import type { Change } from '../db';
@@ -9,8 +15,6 @@ import { readActiveMember, type MemberRow } from './queries';
 
 /** `source` is deleted, and `target` receives its history. */
 type MergePair = { source: MemberRow; target: MemberRow };
-
-const defaultSkill = 5;
 
 /** Every column that references a membership, except those that `mergeDues` updates. */
 export const membershipReferences = [

@@ -1,7 +1,7 @@
 import {
   Done,
   done,
-  GroupMemberParams,
+  MembershipParams,
   IdParams,
   Membership,
   MembershipChanges,
@@ -72,7 +72,7 @@ export const memberRoutes: Routes = async (app) => {
       config: { access: 'admin' },
       schema: {
         summary: "Change a member's role, regular flag, skill or name",
-        params: GroupMemberParams,
+        params: MembershipParams,
         body: MembershipChanges,
         response: { 200: Membership },
       },
@@ -89,7 +89,7 @@ export const memberRoutes: Routes = async (app) => {
       config: { access: 'member' },
       schema: {
         summary: 'Leave the group or, as an admin, remove a member',
-        params: GroupMemberParams,
+        params: MembershipParams,
         response: { 200: Done },
       },
     },
@@ -107,7 +107,7 @@ export const memberRoutes: Routes = async (app) => {
       config: { access: 'admin' },
       schema: {
         summary: 'Restore a removed member',
-        params: GroupMemberParams,
+        params: MembershipParams,
         response: { 200: Membership },
       },
     },
@@ -123,7 +123,7 @@ export const memberRoutes: Routes = async (app) => {
       config: { access: 'admin' },
       schema: {
         summary: 'Merge two rows of one person',
-        params: GroupMemberParams,
+        params: MembershipParams,
         body: MergeBody,
         response: { 200: Membership },
       },

@@ -5,5 +5,5 @@ export {
   consumeMatchdayQuota,
   hasMatchdayQuota,
 } from './limits';
-export { buildMemberCountSql, buildPlanSql } from './queries';
+export { buildMemberCountSql, buildPlanSql, readUsage } from './queries';
 export { planRoutes } from './routes';

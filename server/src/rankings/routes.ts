@@ -2,7 +2,7 @@ import {
   IdParams,
   pageOf,
   PageQuery,
-  PlayerHistoryParams,
+  MembershipParams,
   PlayerMatchday,
   RankedPlayer,
 } from '@fullside/core/wire';
@@ -29,7 +29,7 @@ export const rankingRoutes: Routes = (app) => {
       config: { access: 'member' },
       schema: {
         summary: "A player's stats per matchday, newest first",
-        params: PlayerHistoryParams,
+        params: MembershipParams,
         querystring: PageQuery,
         response: { 200: pageOf(PlayerMatchday) },
       },

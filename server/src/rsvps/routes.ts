@@ -1,7 +1,7 @@
 import {
   CantComeBody,
   CheckInBody,
-  GuestParams,
+  MembershipParams,
   IdParams,
   Matchday,
   NewGuest,
@@ -80,7 +80,7 @@ export const rsvpRoutes: Routes = (app) => {
     '/matchdays/:id/guests/:membershipId',
     {
       config: { access: 'admin' },
-      schema: { ...matchdaySchema, summary: 'Remove a guest', params: GuestParams },
+      schema: { ...matchdaySchema, summary: 'Remove a guest', params: MembershipParams },
     },
     ({ member, params }, reply) =>
       write(reply, (change) => removeGuest(change, member, params.id, params.membershipId)),

@@ -1,4 +1,4 @@
-import { countFreeSpots, limits } from '@fullside/core';
+import { defaultSkill, countFreeSpots, limits } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import { FormSheet, requiredString, StepperField, TextField, useForm } from '../../components/form';
@@ -27,7 +27,7 @@ export function GuestSheet({ matchday, now, vacancy, onClose }: GuestSheetProps)
   const { t } = useTranslation();
   const cachePlayerChange = useCachePlayerChange();
   const form = useForm({
-    initialValues: { name: '', skill: 5 },
+    initialValues: { name: '', skill: defaultSkill },
     schema,
     submit: (values) => addGuest(matchday.id, { ...values, ...getVacancyFields(vacancy) }),
     onSaved(saved) {
