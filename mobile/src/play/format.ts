@@ -11,16 +11,14 @@ import {
   type Matchup,
 } from '@fullside/core';
 import type { Fixture, Matchday } from '@fullside/core/wire';
-import type { IconName } from '../components/ui';
+import { statIcons, type IconName } from '../components/ui';
 import { i18n } from '../i18n';
 
 export const eventIcons: Record<EventType, IconName> = {
-  goal: 'football-outline',
-  tackle: 'shield-outline',
+  goal: statIcons.goals,
+  tackle: statIcons.tackles,
   own_goal: 'return-down-back-outline',
 };
-
-export const assistIcon: IconName = 'footsteps-outline';
 
 export const getEventTypeOptions = () =>
   (['goal', 'tackle', 'own_goal'] as const).map((value) => ({

@@ -7,4 +7,4 @@ export const formatRank = (rank: number) => i18n.t('rankings.rank', { count: ran
 
 /** For example "2 wins · 1 goal". */
 export const formatStats = (stats: PlayerStats, keys: readonly StatKey[]) =>
-  keys.map((key) => i18n.t(`rankings.counts.${key}`, { count: stats[key] })).join(' · ');
+  keys.map((key) => i18n.t(`count.${key}`, { count: stats[key] })).join(' · ');

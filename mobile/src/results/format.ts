@@ -1,11 +1,7 @@
-import {
-  formatInZone,
-  type GameSummary,
-  type ResultSummary,
-  type TeamStanding,
-} from '@fullside/core';
+import { type GameSummary, type ResultSummary, type TeamStanding } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { i18n } from '../i18n';
+import { formatFullDate, formatGoalDifference } from '../lib';
 
 /** Shortens "Ana Sofia Ribeiro" to "Ana R.". A last word that is not capitalized is no surname. */
 export const abbreviateName = (name: string) =>
@@ -30,7 +26,7 @@ export function formatNames(people: { displayName: string }[], maxCount: number)
 }
 
 export const formatMatchdayDate = ({ startsAt, timeZone }: Matchday) =>
-  formatInZone(startsAt, timeZone, 'EEE d MMM yyyy');
+  formatFullDate(startsAt, timeZone);
 
 export const formatScoreLine = ({ fixture: { homeScore, awayScore }, teams }: GameSummary) =>
   i18n.t('results.scoreLine', {
@@ -52,8 +48,8 @@ export const hasLongTeamName = ({ teams }: GameSummary) =>
 
 export const formatDayTotals = ({ games, goalCount }: ResultSummary) =>
   [
-    i18n.t('results.count.games', { count: games.length }),
-    i18n.t('results.count.goals', { count: goalCount }),
+    i18n.t('count.games', { count: games.length }),
+    i18n.t('count.goals', { count: goalCount }),
   ].join(' · ');
 
 export function formatStanding(standing: ResultSummary['standings'][number]) {
@@ -61,7 +57,7 @@ export function formatStanding(standing: ResultSummary['standings'][number]) {
   return i18n.t('results.table.row', {
     rank,
     team: team.name,
-    points: i18n.t('results.count.points', { count: points }),
+    points: i18n.t('count.shortPoints', { count: points }),
     record: i18n.t('results.record', { wins, draws, losses }),
   });
 }
@@ -73,5 +69,5 @@ export function formatStandingCell(
   column: (typeof standingColumns)[number],
 ) {
   const value = standing[column];
-  return column === 'goalDifference' && value > 0 ? `+${value}` : String(value).replace('-', '−');
+  return column === 'goalDifference' ? formatGoalDifference(value) : String(value);
 }

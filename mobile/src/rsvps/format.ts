@@ -9,11 +9,6 @@ import type { Matchday } from '@fullside/core/wire';
 import { i18n } from '../i18n';
 import { getDeviceTimeZone } from '../lib';
 
-type OptionalText = string | false | null | undefined;
-
-export const joinParts = (parts: OptionalText[], separator = ' · ') =>
-  parts.filter(Boolean).join(separator);
-
 export function formatRelativeDay({ startsAt, timeZone }: Matchday, now: Date) {
   const dayCount = countCalendarDays(now, startsAt, timeZone);
   if (dayCount < 0) return i18n.t('rsvps.daysAgo', { count: -dayCount });

@@ -8,8 +8,8 @@ import {
 } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { i18n } from '../i18n';
+import { joinParts } from '../lib';
 import { buildPublicUrl } from '../services';
-import { joinParts } from './format';
 
 function formatNumberedList(matchday: Matchday, title: string, list: { membershipId: string }[]) {
   const lines = list.map(({ membershipId }, index) => {

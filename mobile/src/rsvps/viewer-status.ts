@@ -10,8 +10,8 @@ import {
 import type { Matchday, Rsvp } from '@fullside/core/wire';
 import type { IconName, Tint } from '../components/ui';
 import { i18n } from '../i18n';
+import { joinParts } from '../lib';
 import type { OptimisticMatchday } from '../sync';
-import { joinParts } from './format';
 
 type ViewerStatus = { tint: Tint; icon: IconName; title: string; body: string };
 

@@ -38,7 +38,7 @@ export function VoteSheet({ matchday, category, onClose }: VoteSheetProps) {
   const formatStats = (totals: MatchdayTotals) =>
     matchdayStats
       .filter((stat) => totals[stat] > 0)
-      .map((stat) => t(`results.count.${stat}`, { count: totals[stat] }));
+      .map((stat) => t(`count.${stat}`, { count: totals[stat] }));
 
   const footer = (
     <>

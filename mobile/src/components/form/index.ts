@@ -5,4 +5,5 @@ export { FormScreen, FormSheet, SubmitButton } from './frames';
 export { optionalString, requiredString } from './schemas';
 export { SearchableRows } from './SearchableRows';
 export { SelectField, type SelectOption } from './SelectField';
+export { SuggestionField } from './SuggestionField';
 export { bindField, useForm, type FieldProps, type Form } from './useForm';

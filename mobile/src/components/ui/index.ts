@@ -26,6 +26,7 @@ export {
   UnavailableState,
   type QueryResult,
 } from './states';
+export { statIcons } from './stat-icons';
 export { StatTile } from './StatTile';
 export { Stepper, type StepperProps } from './Stepper';
 export { Stripes } from './Stripes';

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile, Text, Touchable } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { describeEntry, formatEntryDate, formatSignedAmount, kindStyles } from '../format';
 import { EntrySheet } from './EntrySheet';
 
@@ -44,7 +45,7 @@ export function EntryRow({ group, entry }: { group: Group; entry: LedgerEntry })
             </Text>
           </View>
           <Text variant="caption" color="muted" numberOfLines={2}>
-            {[formatEntryDate(entry), description].filter(Boolean).join(' · ')}
+            {joinParts([formatEntryDate(entry), description])}
           </Text>
         </View>
       </Touchable>

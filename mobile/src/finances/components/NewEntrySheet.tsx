@@ -13,6 +13,7 @@ import {
   optionalString,
   requiredString,
   SegmentedField,
+  SuggestionField,
   TextField,
   useForm,
 } from '../../components/form';
@@ -20,7 +21,6 @@ import { i18n } from '../../i18n';
 import { addEntry } from '../api';
 import { formatSignedAmount } from '../format';
 import { useFinishSave } from '../hooks';
-import { SuggestionField } from './SuggestionField';
 
 const kinds = ['expense', 'income'] as const;
 const maxSuggestionCount = 4;

@@ -4,12 +4,11 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../api';
-import { AmountField, FormSheet, useForm } from '../../components/form';
+import { AmountField, FormSheet, SuggestionField, useForm } from '../../components/form';
 import { submitPayment, uploadReceipt } from '../api';
 import { useFinishSave } from '../hooks';
 import { createPaymentSchema, toInitialAmount } from '../payment-form';
 import { ReceiptField } from './receipts';
-import { SuggestionField } from './SuggestionField';
 
 type PaySheetProps = { group: Group; dues: Dues; onClose: () => void };
 

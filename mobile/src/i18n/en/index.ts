@@ -3,6 +3,7 @@ import { account } from './account';
 import { auth } from './auth';
 import { awards } from './awards';
 import { common } from './common';
+import { count } from './count';
 import { finances } from './finances';
 import { form } from './form';
 import { groups } from './groups';
@@ -31,6 +32,7 @@ export const en = {
   auth,
   awards,
   common,
+  count,
   finances,
   form,
   groups,

@@ -24,8 +24,6 @@ export const overview = {
   group: 'The group',
   balance: 'Balance',
   members: 'Members',
-  regularCount_one: '{{count}} regular',
-  regularCount_other: '{{count}} regulars',
   invite: 'Invite players',
   shareInvite: 'Share the invite',
   inviteHint: 'By code, link or QR',

@@ -124,8 +124,6 @@ export const rsvps = {
     emptyTitle: 'Nobody is in yet',
     emptyBody: 'Share the list in your chat to get things going.',
     showAll: 'Show all {{total}}',
-    playerCount_one: '1 player',
-    playerCount_other: '{{count}} players',
     strength: 'Strength {{strength, number(maximumFractionDigits: 1)}}',
   },
   marks: {

@@ -3,8 +3,6 @@ export const teams = {
   share: 'Share teams',
   shareHeading: '{{group}}: teams for {{kickoff}}, {{venue}}',
   shareTeam: '{{symbol}} {{team}} ({{count}})',
-  players_one: '1 player',
-  players_other: '{{count}} players',
   strength: 'Strength',
   rating: '{{value, number(maximumFractionDigits: 1)}}',
   average: 'avg {{value, number(maximumFractionDigits: 1)}}',

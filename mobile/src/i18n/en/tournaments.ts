@@ -19,8 +19,6 @@ export const tournaments = {
   tabs: { league: 'Table', knockout: 'Bracket', fixtures: 'Fixtures', teams: 'Teams' },
   team: 'Team',
   yourTeam: 'Your team',
-  playerCount_one: '{{count}} player',
-  playerCount_other: '{{count}} players',
   columns: {
     points: { heading: 'PTS', label: 'Points' },
     games: { heading: 'P', label: 'Played' },

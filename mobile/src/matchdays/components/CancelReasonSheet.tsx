@@ -2,11 +2,16 @@ import { findPlayer, limits } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import { FormSheet, optionalString, TextField, ToggleField, useForm } from '../../components/form';
+import {
+  FormSheet,
+  optionalString,
+  SuggestionField,
+  ToggleField,
+  useForm,
+} from '../../components/form';
 import { Callout } from '../../components/ui';
 import { cancelMatchday } from '../api';
 import { useCacheMatchday } from '../hooks';
-import { SuggestionChips } from './SuggestionChips';
 
 const schema = object({ reason: optionalString(limits.noteLength) });
 const commonReasons = ['weather', 'players', 'venue'] as const;
@@ -44,16 +49,13 @@ export function CancelReasonSheet({ matchday, subtitle, onClose }: CancelReasonS
       submitLabel={t('matchdays.cancel.submit')}
       onClose={onClose}
     >
-      <TextField
+      <SuggestionField
         form={form}
         name="reason"
         label={t('matchdays.cancel.reason')}
         hint={t('matchdays.cancel.reasonHint')}
         returnKeyType="done"
-      />
-      <SuggestionChips
         suggestions={commonReasons.map((key) => t(`matchdays.cancel.reasons.${key}`))}
-        onSelect={(reason) => void form.setFieldValue('reason', reason)}
       />
       {matchday.repeatsWeekly && (
         <ToggleField

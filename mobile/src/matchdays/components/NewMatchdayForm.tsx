@@ -1,4 +1,4 @@
-import { formatCalendarDate, formatShortTime, hasCapacity } from '@fullside/core';
+import { formatShortTime, hasCapacity } from '@fullside/core';
 import type { Group, MatchdayDefaults } from '@fullside/core/wire';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useNow } from '../../api';
 import { FormScreen, useForm } from '../../components/form';
 import { Callout, showToast, Text } from '../../components/ui';
-import { usePlan } from '../../plan';
+import { formatResetDate, usePlan } from '../../plan';
 import { createMatchday } from '../api';
 import {
   getStartsAt,
@@ -29,7 +29,7 @@ function QuotaNote({ groupId }: { groupId: string }) {
   if (!plan || plan.matchdays.limit === null) return null;
 
   const { used, limit } = plan.matchdays;
-  const date = formatCalendarDate(plan.resetsOn, 'd MMM');
+  const date = formatResetDate(plan);
   const color = hasCapacity(plan.matchdays) ? 'muted' : 'accent';
   return (
     <Text variant="caption" color={color} className="text-center">

@@ -2,6 +2,7 @@ import type { Membership, Viewer } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge, IconButton, Row } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { Avatar } from '../../photos';
 
 type MemberRowProps = {
@@ -17,7 +18,7 @@ export function MemberRow({ member, viewer, onPress, onToggleRegular }: MemberRo
   const canEdit = viewer.role === 'admin';
   const details = [
     member.role === 'admin' && t('members.admin'),
-    skill && t('members.skillValue', { skill }),
+    skill !== undefined && t('members.skillValue', { skill }),
     !member.userId && t('members.noAccount'),
   ];
 
@@ -27,7 +28,7 @@ export function MemberRow({ member, viewer, onPress, onToggleRegular }: MemberRo
         <Row
           leading={<Avatar person={member} />}
           title={member.id === viewer.membershipId ? t('members.you', { name }) : name}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={joinParts(details)}
           trailing={null}
           onPress={onPress}
         />

@@ -42,7 +42,7 @@ export function GroupSummary({ group }: { group: Group }) {
           icon="people-outline"
           title={t('overview.members')}
           subtitle={
-            regularCount > 0 ? t('overview.regularCount', { count: regularCount }) : undefined
+            regularCount > 0 ? t('members.regularCount', { count: regularCount }) : undefined
           }
           trailing={<RowValue value={memberCount} />}
           onPress={() => navigation.navigate('Members', { groupId })}

@@ -2,6 +2,7 @@ import type { Matchday } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Section } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { useMatchdayControls } from '../controls';
 import { describeMatchup, formatFixtureStatus } from '../format';
 import { useNextGame } from '../useNextGame';
@@ -105,7 +106,7 @@ export function BetweenGames({ matchday }: { matchday: Matchday }) {
           action={changeButton}
         >
           <Scoreboard matchday={matchday} fixture={nextFixture}>
-            <ScoreboardCaption text={nextCaption.filter(Boolean).join(' · ')} />
+            <ScoreboardCaption text={joinParts(nextCaption)} />
           </Scoreboard>
           <Lineups matchday={matchday} fixture={nextFixture} />
         </Section>

@@ -2,6 +2,7 @@ import { findPlayer, getCreditedTeamId, requireTeam, type EventDetails } from '@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bib, Icon, Row, Text } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { eventIcons } from '../format';
 import type { FixtureProps } from './props';
 
@@ -21,7 +22,7 @@ export function EventRow({ matchday, fixture, event, onPress }: EventRowProps) {
     <Row
       testID="event-row"
       title={findPlayer(matchday, event.playerId)?.displayName ?? t('play.unknownScorer')}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinParts(details)}
       leading={<Bib color={team.color} size={24} />}
       trailing={
         <View className="flex-row items-center gap-2">

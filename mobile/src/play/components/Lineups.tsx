@@ -1,8 +1,8 @@
 import { findPlayer, getLineupIds, getSideIds, requireTeam } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Entrance, Icon, NameText, Text, Touchable } from '../../components/ui';
-import { assistIcon, eventIcons, formatEvent } from '../format';
+import { Entrance, Icon, NameText, statIcons, Text, Touchable } from '../../components/ui';
+import { eventIcons, formatEvent } from '../format';
 import type { Recorder } from '../useRecorder';
 import { PlayerTile, type TileAction } from './PlayerTile';
 import type { FixtureProps } from './props';
@@ -42,7 +42,7 @@ function Lineup({ matchday, fixture, recorder, teamId }: LineupsProps & { teamId
     if (recorder.promptedGoal) {
       return {
         label: t('play.assistBy', { player: displayName }),
-        highlight: { tint: 'accent', icon: assistIcon },
+        highlight: { tint: 'accent', icon: statIcons.assists },
         onPress: () => recorder.answerAssistPrompt(playerId),
       };
     }

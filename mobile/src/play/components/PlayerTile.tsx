@@ -2,9 +2,9 @@ import type { TeamColor } from '@fullside/core';
 import type { MatchEvent, Player } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '../../components/ui';
+import { Icon, statIcons, Text, Touchable, type IconName } from '../../components/ui';
 import { colors } from '../../theme';
-import { assistIcon, eventIcons } from '../format';
+import { eventIcons } from '../format';
 
 const highlightClasses = {
   accent: 'border-accent bg-accent-soft',
@@ -36,7 +36,7 @@ function countPlayerStats(events: MatchEvent[], membershipId: string) {
     },
     {
       name: 'assists',
-      icon: assistIcon,
+      icon: statIcons.assists,
       count: events.filter(({ assistId }) => assistId === membershipId).length,
     },
     {
@@ -68,7 +68,7 @@ export function PlayerTile({ player, color, events, action }: PlayerTileProps) {
               key={name}
               accessible
               role="img"
-              aria-label={t(`play.live.${name}`, { count })}
+              aria-label={t(`count.${name}`, { count })}
               className="flex-row items-center gap-0.5"
             >
               <Icon name={icon} size={12} color={name === 'goals' ? 'accent' : 'muted'} />

@@ -1,9 +1,9 @@
-import { formatInZone } from '@fullside/core';
 import type { Group, PlayerMatchday } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, QueryState, Row, Rows, Section, ShowMore, Text } from '../../components/ui';
+import { formatFullDate } from '../../lib';
 import { formatStats } from '../format';
 import { usePlayerHistory } from '../hooks';
 import { PointsChart } from './PointsChart';
@@ -14,7 +14,7 @@ function HistoryRow({ matchday, timeZone }: { matchday: PlayerMatchday; timeZone
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isLive = matchday.state === 'live';
-  const date = formatInZone(matchday.startsAt, timeZone, 'EEE d MMM yyyy');
+  const date = formatFullDate(matchday.startsAt, timeZone);
   return (
     <Row
       title={isLive ? t('rankings.liveMatchday', { date }) : date}

@@ -1,7 +1,7 @@
 import type { RankedPlayer } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Section, StatTile, Text } from '../../components/ui';
+import { Badge, Card, Section, statIcons, StatTile, Text } from '../../components/ui';
 import { Avatar } from '../../photos';
 import { formatRank, formatStats } from '../format';
 
@@ -47,18 +47,14 @@ export function PlayerSummary({ player, playerCount }: PlayerSummaryProps) {
           />
         </View>
         <View className="flex-row gap-3">
+          <StatTile icon={statIcons.goals} label={t('rankings.stats.goals')} value={player.goals} />
           <StatTile
-            icon="football-outline"
-            label={t('rankings.stats.goals')}
-            value={player.goals}
-          />
-          <StatTile
-            icon="git-merge-outline"
+            icon={statIcons.assists}
             label={t('rankings.stats.assists')}
             value={player.assists}
           />
           <StatTile
-            icon="shield-outline"
+            icon={statIcons.tackles}
             label={t('rankings.stats.tackles')}
             value={player.tackles}
           />

@@ -3,10 +3,10 @@ import type { HistoryEntry } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Card, Icon, IconTile, Row, Text, Touchable } from '../../components/ui';
+import { Bib, Card, Icon, IconTile, Row, statIcons, Text, Touchable } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { Photo } from '../../photos';
 import { formatNames } from '../format';
-import { statIcons } from '../icons';
 import { PitchArt } from './PitchArt';
 
 function TeamScores({ entry }: { entry: HistoryEntry }) {
@@ -24,7 +24,7 @@ function TeamScores({ entry }: { entry: HistoryEntry }) {
         weight="bold"
         color={isWinner ? 'accent' : 'ink'}
       >
-        {isTable ? t('results.count.points', { count: score }) : score}
+        {isTable ? t('count.shortPoints', { count: score }) : score}
       </Text>
     </View>
   ));
@@ -34,13 +34,11 @@ export function HistoryCard({ entry, timeZone }: { entry: HistoryEntry; timeZone
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: matchdayId, gameCount, topScorers, coverPhotoUrl } = entry;
-  const details = [
+  const details = joinParts([
     formatInZone(entry.startsAt, timeZone, 'HH:mm'),
-    gameCount > 1 && t('results.count.games', { count: gameCount }),
+    gameCount > 1 && t('count.games', { count: gameCount }),
     entry.venue,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   if (entry.state === 'cancelled') {
     return (
@@ -76,7 +74,7 @@ export function HistoryCard({ entry, timeZone }: { entry: HistoryEntry; timeZone
               {formatNames(topScorers, 1)}
             </Text>
             <Text variant="caption" color="muted">
-              {t('results.count.goals', { count: topScorers[0].goals })}
+              {t('count.goals', { count: topScorers[0].goals })}
             </Text>
           </View>
         )}

@@ -1,4 +1,3 @@
-import { formatInZone } from '@fullside/core';
 import type { Group, HistoryEntry } from '@fullside/core/wire';
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
@@ -16,13 +15,14 @@ import {
   useRefreshControl,
 } from '../../components/ui';
 import { GroupTab } from '../../groups';
+import { formatFullDate } from '../../lib';
 import { useHistory } from '../hooks';
 import { HistoryCard } from './HistoryCard';
 
 function groupByDate(entries: HistoryEntry[], timeZone: string) {
   const days: { date: string; entries: HistoryEntry[] }[] = [];
   for (const entry of entries) {
-    const date = formatInZone(entry.startsAt, timeZone, 'EEE d MMMM yyyy');
+    const date = formatFullDate(entry.startsAt, timeZone);
     const lastDay = days.at(-1);
     if (lastDay?.date === date) lastDay.entries.push(entry);
     else days.push({ date, entries: [entry] });

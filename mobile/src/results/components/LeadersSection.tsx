@@ -9,10 +9,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Callout, Icon, Section, Text, Touchable } from '../../components/ui';
+import { Button, Callout, Icon, Section, statIcons, Text, Touchable } from '../../components/ui';
 import { formatNames } from '../format';
 import { useProfileHandler } from '../hooks';
-import { statIcons } from '../icons';
 import { LeadersSheet } from './LeadersSheet';
 import { Podium } from './Podium';
 

@@ -2,10 +2,9 @@ import { matchdayStats, type MatchdayTotals, type ResultSummary } from '@fullsid
 import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Bib, Icon, Row, Rows, Section, Text } from '../../components/ui';
+import { Bib, Icon, Row, Rows, Section, statIcons, Text } from '../../components/ui';
 import { Avatar } from '../../photos';
 import { useProfileHandler } from '../hooks';
-import { statIcons } from '../icons';
 
 function LineupRow({ matchday, totals }: { matchday: Matchday; totals: MatchdayTotals }) {
   const { t } = useTranslation();
@@ -25,7 +24,7 @@ function LineupRow({ matchday, totals }: { matchday: Matchday; totals: MatchdayT
             <View
               key={stat}
               role="img"
-              aria-label={t(`results.count.${stat}`, { count: totals[stat] })}
+              aria-label={t(`count.${stat}`, { count: totals[stat] })}
               className="flex-row items-center gap-0.5"
             >
               <Icon
@@ -64,7 +63,7 @@ export function LineupsSection({
                 {team.name}
               </Text>
               <Text variant="caption" color="muted">
-                {t('results.count.players', { count: attendees.length })}
+                {t('count.players', { count: attendees.length })}
               </Text>
             </View>
             {attendees.map((totals) => (

@@ -16,8 +16,8 @@ function Step({ step, isSpread, isCrowded, onPress }: StepProps) {
   const { t } = useTranslation();
   const { rank, count, players } = step;
   const isFirst = rank === 1;
-  const goals = t('results.count.goals', { count });
-  const rankKey = players.length > 1 ? 'results.leaders.sharedRank' : 'results.leaders.rank';
+  const goals = t('count.goals', { count });
+  const rankKey = players.length > 1 ? 'results.leaders.sharedRank' : 'rankings.rank';
   return (
     <Touchable
       aria-label={`${rank}. ${players.map((player) => player.displayName).join(', ')}: ${goals}`}

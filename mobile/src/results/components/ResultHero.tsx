@@ -3,6 +3,7 @@ import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { useMeasuredPhoto } from '../../photos';
 import { formatMatchdayDate } from '../format';
 import { CoverBackdrop } from './CoverBackdrop';
@@ -37,7 +38,7 @@ export function ResultHero({ matchday, summary }: { matchday: Matchday; summary:
         <Scrim opacities={[0, 0.7, 0.8, 0.9, 1]} style={{ top: -40 }} />
         <Outcome summary={summary} />
         <Text variant="caption" color="muted" numberOfLines={2} className="text-center">
-          {details.filter(Boolean).join(' · ')}
+          {joinParts(details)}
         </Text>
       </View>
       {matchday.viewer.role === 'admin' && (

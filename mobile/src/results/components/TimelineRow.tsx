@@ -2,8 +2,7 @@ import { findPlayer, type TimelineEntry } from '@fullside/core';
 import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, NameText, Text } from '../../components/ui';
-import { statIcons } from '../icons';
+import { Icon, NameText, statIcons, Text } from '../../components/ui';
 
 type TimelineRowProps = {
   matchday: Matchday;

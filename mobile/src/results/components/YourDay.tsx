@@ -39,7 +39,7 @@ export function YourDay({ matchday, summary }: { matchday: Matchday; summary: Re
   const hasWonOnlyGame = games === 1 && wins === 1;
   const details = [
     games > 1 && t('results.record', { wins, draws, losses }),
-    awardCount > 0 && t('results.count.awards', { count: awardCount }),
+    awardCount > 0 && t('count.awards', { count: awardCount }),
   ].filter(Boolean);
   return (
     <Section title={t('results.yourDay.title')}>

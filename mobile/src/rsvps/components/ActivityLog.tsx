@@ -11,7 +11,7 @@ import {
   type IconName,
   type Tint,
 } from '../../components/ui';
-import { joinParts } from '../format';
+import { joinParts } from '../../lib';
 import { useSpotLog } from '../hooks';
 
 const icons: Record<SpotMoveKind, { name: IconName; tint: Tint }> = {

@@ -3,8 +3,8 @@ import type { Rsvp } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { Avatar } from '../../photos';
-import { joinParts } from '../format';
 import { findPendingAnswer } from '../viewer-status';
 import type { SectionProps } from './matchday-props';
 

@@ -3,7 +3,8 @@ import type { Matchday } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/ui';
-import { formatPlayerCount, joinParts } from '../format';
+import { joinParts } from '../../lib';
+import { formatPlayerCount } from '../format';
 
 /** One segment for each spot, under the counts. */
 export function SpotsMeter({ matchday }: { matchday: Matchday }) {

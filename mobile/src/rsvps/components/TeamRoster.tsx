@@ -3,8 +3,8 @@ import type { Team } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bib, IconButton, Rows, Text } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { useRatings } from '../../teams';
-import { joinParts } from '../format';
 import type { SectionProps } from './matchday-props';
 import { PlayerRow } from './PlayerRow';
 
@@ -25,7 +25,7 @@ export function TeamRoster({ matchday, team, onOpenSheet }: TeamRosterProps) {
           </Text>
           <Text variant="caption" color="muted">
             {joinParts([
-              t('rsvps.lists.playerCount', { count: presentIds.length }),
+              t('count.players', { count: presentIds.length }),
               isAdmin &&
                 ratings &&
                 t('rsvps.lists.strength', { strength: getTeamStrength(ratings, presentIds) }),

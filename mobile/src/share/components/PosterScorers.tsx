@@ -36,7 +36,7 @@ export function PosterScorers({ summary, compact }: PosterScorersProps) {
         {steps.map(({ rank, count, players }) => (
           <View key={rank} className="flex-1">
             <PosterText variant="label" color="gold" centered>
-              {t('results.count.goals', { count })}
+              {t('count.goals', { count })}
             </PosterText>
             <PosterText variant="caption" centered numberOfLines={2}>
               {formatScorers(players)}
@@ -57,7 +57,7 @@ export function PosterScorers({ summary, compact }: PosterScorersProps) {
             {formatScorers(players)}
           </PosterText>
           <PosterText variant="body" color="gold">
-            {t('results.count.goals', { count })}
+            {t('count.goals', { count })}
           </PosterText>
         </PosterRow>
       ))}

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../components/ui';
+import { joinParts } from '../../lib';
 import { useIsOnline } from '../connectivity';
 import { useQueueState } from '../hooks';
 import { isStuck } from '../queue/entry';
@@ -47,7 +48,7 @@ export function SyncStrip() {
             color="coal"
           />
           <Text variant="caption" weight="bold" color="coal" className="flex-1">
-            {labels.filter(Boolean).join(' · ')}
+            {joinParts(labels)}
           </Text>
           <Text variant="caption" weight="bold" color="coal">
             {t('sync.review')}

@@ -76,7 +76,7 @@ export function DraftList({ matchday, ratings, teams, header, onMove }: DraftLis
             (team, teamIndex) =>
               !getTeamPlayerIds(team).includes(selectedPlayer.membershipId) && {
                 title: team.name,
-                subtitle: t('teams.players', { count: team.players.length }),
+                subtitle: t('count.players', { count: team.players.length }),
                 leading: <Bib color={team.color} size={28} />,
                 onPress: () => onMove({ membershipId: selectedPlayer.membershipId, teamIndex }),
               },

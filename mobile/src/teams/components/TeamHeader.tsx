@@ -15,7 +15,7 @@ export function TeamHeader({ team, showsStrength }: { team: DraftTeam; showsStre
         {team.name}
       </Text>
       <Text variant="small" color="muted">
-        {t('teams.players', { count: team.players.length })}
+        {t('count.players', { count: team.players.length })}
       </Text>
       {showsStrength && (
         <Text variant="bar" color="accent" aria-hidden>

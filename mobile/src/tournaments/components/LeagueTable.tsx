@@ -3,6 +3,7 @@ import type { Tournament } from '@fullside/core/wire';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Table, Text } from '../../components/ui';
+import { formatGoalDifference } from '../../lib';
 import { getOwnSquadId, getSquadName } from '../selectors';
 
 // Points come first so that they are in view without scrolling on a narrow phone.
@@ -30,7 +31,7 @@ export function LeagueTable({ tournament }: { tournament: Tournament }) {
     heading: t(`tournaments.columns.${key}.heading`),
     label: t(`tournaments.columns.${key}.label`),
     value: (row: TeamStanding) =>
-      key === 'goalDifference' && row[key] > 0 ? `+${row[key]}` : row[key],
+      key === 'goalDifference' ? formatGoalDifference(row[key]) : row[key],
   }));
   return (
     <View className="gap-3">

@@ -40,7 +40,7 @@ export function PlayerPicker({ teams, teamIndex, members, onToggle, onClose }: P
   return (
     <Sheet
       title={team.name}
-      subtitle={t('tournaments.playerCount', { count: team.membershipIds.length })}
+      subtitle={t('count.players', { count: team.membershipIds.length })}
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >

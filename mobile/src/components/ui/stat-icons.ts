@@ -1,5 +1,5 @@
 import type { MatchdayStat } from '@fullside/core';
-import type { IconName } from '../components/ui';
+import type { IconName } from './Icon';
 
 export const statIcons: Record<MatchdayStat, IconName> = {
   goals: 'football-outline',
