@@ -36,8 +36,8 @@ test("history groups matchdays by the date in the group's zone", async ({ server
   const page = await openApp(bruno, `/group/${group.id}/history`, { timezoneId: 'Asia/Tokyo' });
 
   await expect(page.getByRole('heading', { name: /2027$/ })).toHaveText([
-    'Tue 12 January 2027',
-    'Tue 5 January 2027',
+    'Tue 12 Jan 2027',
+    'Tue 5 Jan 2027',
   ]);
   await expect(page.getByTestId('history-entry')).toHaveText([
     /Orange3Blue2.*Bruno3 goals/,
