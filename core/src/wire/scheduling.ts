@@ -43,6 +43,7 @@ export const CancelBody = optionalBody({
 export type CancelBody = z.infer<typeof CancelBody>;
 
 export const MatchdayDefaults = MatchdayDetails.extend({
+  startsAt: Instant,
   venue: z.string().describe("Empty before the group's first matchday."),
   recentVenues: z.array(z.string()),
 });

@@ -119,6 +119,15 @@ describe('the defaults', () => {
     expect((await getMatchdays('/defaults')).startsAt).toBe('2027-01-19T20:00:00.000Z');
   });
 
+  test('follow a matchday on the last valid date', async () => {
+    const group = await createTestGroup(server);
+    await group.createMatchday({ startsAt: '2999-12-31T20:00:00Z' });
+
+    const { startsAt } = await group.admin.get(`/groups/${group.id}/matchdays/defaults`);
+
+    expect(startsAt).toBe('3000-01-07T20:00:00.000Z');
+  });
+
   test('list each recent venue once, latest first', async () => {
     const { addMatchday, getMatchdays } = await createScheduleGroup();
     await addMatchday('2027-01-05T20:00Z', { venue: 'Pavilhão' });
