@@ -1,4 +1,4 @@
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { limits } from '@fullside/core';
 import { createDb, createPool, migrate } from './db';
 import { featureRoutes } from './features';
@@ -11,13 +11,8 @@ import type { Settings } from './settings';
 /** Migrates the database and returns the app, ready to listen. Closing it stops everything. */
 export async function createServer(settings: Settings, services: Services) {
   const app = Fastify({
-    logger: {
-      level: settings.logLevel,
-      // The route's pattern, since a URL can hold an invite code or a signed link.
-      serializers: {
-        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
-      },
-    },
+    logger: { level: settings.logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.trustProxy,
     bodyLimit: limits.jsonBytes,
     requestTimeout: 120_000,

@@ -43,6 +43,8 @@ export async function setUpHttp(app: FastifyInstance) {
   });
   await app.register(compress, {
     encodings: ['gzip'],
+    // A smaller response fits TCP's initial window, so compressing it saves no round trip.
+    threshold: 12_000,
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
@@ -59,6 +61,11 @@ export async function setUpHttp(app: FastifyInstance) {
   app.addHook('onRequest', ({ headers }, _reply, done) => {
     const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
     if (!hasBody) delete headers['content-type'];
+    done();
+  });
+  // Logs the route's pattern, because a URL can hold an invite code.
+  app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
+    log.info({ method, route: routeOptions.url, statusCode, durationMs: Math.round(elapsedTime) });
     done();
   });
   guardRoutes(app);

@@ -1,3 +1,4 @@
+import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { Refusal } from '@fullside/core';
 import type { FastifyInstance } from 'fastify';
@@ -19,6 +20,7 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
     { config: { access: 'public' }, logLevel: 'warn', schema: { hide: true } },
     (request, reply) => {
       const file = request.params['*'] || 'index.html';
+      if (!extname(file)) return reply.callNotFound();
       return reply.sendFile(file, hashedFile.test(file) ? { immutable: true, maxAge: '1y' } : {});
     },
   );
