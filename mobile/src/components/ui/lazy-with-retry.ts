@@ -28,5 +28,7 @@ export function lazyWithRetry<Props extends object>(
     }
   }
 
-  return (props: Props) => createElement(component as ComponentType<Props>, props);
+  return function LazyComponent(props: Props) {
+    return createElement(component as ComponentType<Props>, props);
+  };
 }

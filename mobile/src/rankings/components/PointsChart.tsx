@@ -22,7 +22,6 @@ type PointsChartProps = { matchdays: PlayerMatchday[]; timeZone: string };
 
 /** Charts the most recent of `matchdays`, which arrive newest first, in chronological order. */
 export function PointsChart({ matchdays, timeZone }: PointsChartProps) {
-  const { t } = useTranslation();
   const recentMatchdays = matchdays.slice(0, maxBarCount).reverse();
   return (
     <ErrorBoundary fallback={(retry) => <ChartError onRetry={retry} />}>
