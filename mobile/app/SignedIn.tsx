@@ -1,5 +1,4 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
-import { clearInitialURL } from 'expo-linking';
 import { useState } from 'react';
 import { PageBanner } from '../src/components/ui';
 import { useGroups } from '../src/groups';
@@ -20,13 +19,7 @@ function GroupListeners() {
 export function SignedIn() {
   const [linking] = useState(createLinking);
   return (
-    <NavigationContainer
-      linking={linking}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      // Otherwise the next account that signs in would follow the same link.
-      onReady={clearInitialURL}
-    >
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <PageBanner value={<SyncStrip />}>
         <RootStack />
       </PageBanner>
