@@ -5,6 +5,10 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(process.cwd());
 // The web build serves Skia's WebAssembly as one of its own assets.
 config.resolver.assetExts.push('wasm');
+// A module is evaluated on first use and not at startup.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = withNativeWind(config, {
   input: require.resolve('./global.css'),

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Text, Touchable } from '../src/components/ui';
 import { FinancesTab } from '../src/finances';
@@ -12,11 +13,21 @@ import type { TabParams } from './routes';
 const Tabs = createBottomTabNavigator<TabParams>();
 
 const tabs = [
-  { name: 'Matchdays', icon: 'football-outline', activeIcon: 'football', Tab: MatchdaysTab },
-  { name: 'Tournaments', icon: 'trophy-outline', activeIcon: 'trophy', Tab: TournamentsTab },
-  { name: 'Rankings', icon: 'podium-outline', activeIcon: 'podium', Tab: RankingsTab },
-  { name: 'Finances', icon: 'wallet-outline', activeIcon: 'wallet', Tab: FinancesTab },
-  { name: 'History', icon: 'time-outline', activeIcon: 'time', Tab: HistoryTab },
+  {
+    name: 'Matchdays',
+    icon: 'football-outline',
+    activeIcon: 'football',
+    getTab: () => MatchdaysTab,
+  },
+  {
+    name: 'Tournaments',
+    icon: 'trophy-outline',
+    activeIcon: 'trophy',
+    getTab: () => TournamentsTab,
+  },
+  { name: 'Rankings', icon: 'podium-outline', activeIcon: 'podium', getTab: () => RankingsTab },
+  { name: 'Finances', icon: 'wallet-outline', activeIcon: 'wallet', getTab: () => FinancesTab },
+  { name: 'History', icon: 'time-outline', activeIcon: 'time', getTab: () => HistoryTab },
 ] as const;
 
 // Our own bar, since equal widths would cut "Tournaments" short on a narrow phone.
@@ -58,9 +69,9 @@ export function GroupTabs({ groupId }: { groupId: string }) {
       screenOptions={{ headerShown: false }}
       tabBar={(bar) => <TabBar {...bar} />}
     >
-      {tabs.map(({ name, Tab }) => (
+      {tabs.map(({ name, getTab }) => (
         <Tabs.Screen key={name} name={name}>
-          {() => <Tab groupId={groupId} />}
+          {() => createElement(getTab(), { groupId })}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>

@@ -1,3 +1,4 @@
+import type { Route } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { AccountScreen } from '../src/account';
@@ -23,42 +24,49 @@ const Stack = createNativeStackNavigator();
 
 type PropsOf<Params> = [Params] extends [undefined] ? object : NonNullable<Params>;
 
-const screens: { [Name in keyof StackParams]: ComponentType<PropsOf<StackParams[Name]>> } = {
-  Groups: GroupListScreen,
-  NewGroup: NewGroupScreen,
-  Join: JoinScreen,
-  Group: GroupTabs,
-  Settings: SettingsScreen,
-  Members: MembersScreen,
-  AddPlayers: AddPlayersScreen,
-  NewMatchday: NewMatchdayScreen,
-  Matchday: MatchdayScreen,
-  EditMatchday: EditMatchdayScreen,
-  Teams: TeamsScreen,
-  Live: LiveScreen,
-  Games: GamesScreen,
-  Result: ResultScreen,
-  Share: ShareScreen,
-  NewTournament: NewTournamentScreen,
-  Tournament: TournamentScreen,
-  Player: PlayerScreen,
-  Inbox: InboxScreen,
-  Account: AccountScreen,
-  NotSent: NotSentScreen,
+// Functions, so that a screen's module is evaluated only when the screen opens.
+const screens: { [Name in keyof StackParams]: () => ComponentType<PropsOf<StackParams[Name]>> } = {
+  Groups: () => GroupListScreen,
+  NewGroup: () => NewGroupScreen,
+  Join: () => JoinScreen,
+  Group: () => GroupTabs,
+  Settings: () => SettingsScreen,
+  Members: () => MembersScreen,
+  AddPlayers: () => AddPlayersScreen,
+  NewMatchday: () => NewMatchdayScreen,
+  Matchday: () => MatchdayScreen,
+  EditMatchday: () => EditMatchdayScreen,
+  Teams: () => TeamsScreen,
+  Live: () => LiveScreen,
+  Games: () => GamesScreen,
+  Result: () => ResultScreen,
+  Share: () => ShareScreen,
+  NewTournament: () => NewTournamentScreen,
+  Tournament: () => TournamentScreen,
+  Player: () => PlayerScreen,
+  Inbox: () => InboxScreen,
+  Account: () => AccountScreen,
+  NotSent: () => NotSentScreen,
 };
 
-/** Each route only hands its parameters to a screen, as props. */
+/** Passes a route's `params` to its screen as props. */
+function renderRoute({ route }: { route: Route<string> }) {
+  const Screen = screens[route.name as keyof StackParams]() as ComponentType;
+  // A link can change the ids of an open screen, whose state belongs to the old ones.
+  const stateKey = JSON.stringify(route.params, ['groupId', 'matchdayId', 'code']);
+  return (
+    <ScreenBoundary key={stateKey}>
+      <Screen {...route.params} />
+    </ScreenBoundary>
+  );
+}
+
 export function RootStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {Object.entries(screens as unknown as Record<string, ComponentType>).map(([name, Screen]) => (
+      {Object.keys(screens).map((name) => (
         <Stack.Screen key={name} name={name}>
-          {({ route: { params } }) => (
-            // A link can swap the ids under an open screen, whose state belongs to the old ones.
-            <ScreenBoundary key={JSON.stringify(params, ['groupId', 'matchdayId', 'code'])}>
-              <Screen {...params} />
-            </ScreenBoundary>
-          )}
+          {renderRoute}
         </Stack.Screen>
       ))}
     </Stack.Navigator>

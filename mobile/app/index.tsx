@@ -1,5 +1,6 @@
 import '../global.css';
 import '../src/i18n/intl';
+import '../src/i18n';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { syncSessionAcrossTabs, useSession } from '../src/api';

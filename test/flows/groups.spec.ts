@@ -7,16 +7,7 @@ import {
   getVisibleText,
   test,
 } from '../browser';
-
-async function signInAsNewUser(page, server) {
-  const email = 'rui@example.com';
-  await page.getByLabel('E-mail').fill(email);
-  await getButton(page, 'Send code').click();
-  await expect(page.getByLabel('Sign-in code')).toBeAttached();
-  await page.getByLabel('Sign-in code').fill(server.inbox.latestCode(email));
-  await page.getByLabel('Your name').fill('Rui Costa');
-  await getButton(page, 'Continue').click();
-}
+import { signInAsNewUser } from '../browser/sign-in';
 
 async function selectOption(page, fieldName, query, optionName) {
   await getButton(page, fieldName).click();
@@ -29,7 +20,7 @@ test('Check 1: a new user creates a group in EUR and Europe/Lisbon, with balance
   openApp,
 }) => {
   const page = await openApp(null, '/', { timezoneId: 'America/Sao_Paulo' });
-  await signInAsNewUser(page, server);
+  await signInAsNewUser(page, server.inbox);
   await expect(getVisibleText(page, "You're not in a group yet")).toBeVisible();
 
   await getButton(page, 'Create group').click();
@@ -47,7 +38,7 @@ test('Check 1: a new user creates a group in EUR and Europe/Lisbon, with balance
 test('an invite link survives sign-in', async ({ server, openApp }) => {
   const group = await createTestGroup(server);
   const page = await openApp(null, `/join/${group.inviteCode}`);
-  await signInAsNewUser(page, server);
+  await signInAsNewUser(page, server.inbox);
 
   await expect(getVisibleText(page, 'Tuesday Football')).toBeVisible();
   await auditScreen(page, 'join-invite');

@@ -29,7 +29,7 @@ test('an admin and a member play one whole matchday in two browsers', async ({
   });
 
   await test.step('the admin schedules a game and answers for the players', async () => {
-    await getButton(admin, 'Schedule a game').click();
+    await getButton(admin, /^Schedule a game/).click();
     await admin.getByLabel('Venue').fill('Campo da Luz');
     await getButton(admin, 'Save and tell the group').click();
     await getButton(admin, 'In').click();
@@ -44,6 +44,7 @@ test('an admin and a member play one whole matchday in two browsers', async ({
     const sharedText = await admin.evaluate(() => navigator.clipboard.readText());
     await member.goto(/http\S+/.exec(sharedText)[0]);
     await signInAsNewUser(member, server.inbox, 'Bruno Matos');
+    await member.getByRole('radio', { name: /new here/ }).click();
     await getButton(member, 'Join group').click();
     await getButton(member, 'In').click();
     await expect(admin.getByTestId('list-confirmed')).toContainText('Bruno Matos');

@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -8,6 +7,7 @@ import { limits } from '@fullside/core';
 import { Done } from '@fullside/core/wire';
 import type { FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import { guardRoutes } from './access';
 import { replyWithError } from './errors';
@@ -21,7 +21,8 @@ export async function setUpHttp(app: FastifyInstance) {
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
 
-  await app.register(helmet, {
+  // Built once here, whereas @fastify/helmet builds it for each request.
+  const setSecurityHeaders = helmet({
     strictTransportSecurity: isHttps,
     contentSecurityPolicy: {
       directives: {
@@ -35,6 +36,9 @@ export async function setUpHttp(app: FastifyInstance) {
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: requests carry a bearer token and no cookie.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

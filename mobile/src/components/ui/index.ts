@@ -1,3 +1,6 @@
+// Evaluated eagerly, so that the reduced motion setting is known before the first animation.
+import './motion';
+
 export { Badge, Bib } from './Badge';
 export { ErrorBoundary } from './ErrorBoundary';
 export { Button, IconButton, type ButtonProps } from './Button';
@@ -30,7 +33,7 @@ export { statIcons } from './stat-icons';
 export { StatTile } from './StatTile';
 export { Stepper, type StepperProps } from './Stepper';
 export { Stripes } from './Stripes';
-export { Table, type TableColumn, type TableRow } from './Table';
+export { Table } from './Table';
 export { Text, type TextColor } from './Text';
 export { showToast, showErrorToast } from './toast';
 export { ControlLabel, Toggle } from './Toggle';

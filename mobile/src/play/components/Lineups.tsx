@@ -1,7 +1,7 @@
 import { findPlayer, getLineupIds, getSideIds, requireTeam } from '@fullside/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Entrance, Icon, NameText, statIcons, Text, Touchable } from '../../components/ui';
+import { Icon, NameText, statIcons, Text, Touchable } from '../../components/ui';
 import { eventIcons, formatEvent } from '../format';
 import type { Recorder } from '../useRecorder';
 import { PlayerTile, type TileAction } from './PlayerTile';
@@ -12,23 +12,21 @@ type LineupsProps = FixtureProps & { recorder?: Recorder };
 function AssistPrompt({ scorerName = '' }: { scorerName?: string }) {
   const { t } = useTranslation();
   return (
-    <Entrance style={{ flex: 1 }}>
-      <View
-        role="alert"
-        className="flex-1 items-center justify-center gap-2 rounded-card bg-accent-soft p-3"
-      >
-        <Icon name="football-outline" size={36} color="accent" />
-        <Text variant="title" color="accent">
-          {t('play.live.assistTitle')}
+    <View
+      role="alert"
+      className="flex-1 items-center justify-center gap-2 rounded-card bg-accent-soft p-3"
+    >
+      <Icon name="football-outline" size={36} color="accent" />
+      <Text variant="title" color="accent">
+        {t('play.live.assistTitle')}
+      </Text>
+      <View className="self-stretch">
+        <Text variant="small" className="text-center">
+          {t('play.live.assistHint')}
         </Text>
-        <View className="self-stretch">
-          <Text variant="small" className="text-center">
-            {t('play.live.assistHint')}
-          </Text>
-          <NameText name={scorerName} variant="small" weight="bold" className="text-center" />
-        </View>
+        <NameText name={scorerName} variant="small" weight="bold" className="text-center" />
       </View>
-    </Entrance>
+    </View>
   );
 }
 

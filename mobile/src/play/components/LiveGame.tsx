@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Stripes } from '../../components/ui';
@@ -23,6 +24,10 @@ export function LiveGame(props: FixtureProps) {
   const recorder = matchday.viewer.role === 'admin' ? adminRecorder : undefined;
   const hint =
     recorder && t(`play.live.hints.${recorder.promptedGoal ? 'assist' : recorder.eventType}`);
+  // Rendered after the scoreboard and the lineups, so that a long feed doesn't delay a tap.
+  const deferredMatchday = useDeferredValue(matchday);
+  const deferredFixture = useDeferredValue(fixture);
+  const deferredRecorder = useDeferredValue(recorder);
 
   return (
     <LiveFrame
@@ -43,8 +48,12 @@ export function LiveGame(props: FixtureProps) {
         </View>
         <View className="gap-6 px-5 pb-5">
           <Lineups {...props} recorder={recorder} />
-          <EventFeed {...props} recorder={recorder} />
-          <PlayedGames matchday={matchday} />
+          <EventFeed
+            matchday={deferredMatchday}
+            fixture={deferredFixture}
+            recorder={deferredRecorder}
+          />
+          <PlayedGames matchday={deferredMatchday} />
         </View>
       </ScrollView>
     </LiveFrame>
