@@ -76,7 +76,7 @@ test('a socket without a token closes with 4401', async () => {
 test('a ping frame is answered with pong', async () => {
   const group = await createTestGroup(server);
   const { socket } = await connectAs(group, group.admin);
-  // The helper's listener parses every frame as JSON.
+  // The listener of `openSocket` parses every frame as JSON.
   socket.removeAllListeners('message');
 
   socket.send('ping');
