@@ -3,9 +3,11 @@ import '../src/i18n/intl';
 import '../src/i18n';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { syncSessionAcrossTabs, useSession } from '../src/api';
+import { restoreClockOffset, syncSessionAcrossTabs, useSession } from '../src/api';
+import { restoreCurrentGroup } from '../src/overview';
 import { services, type Services } from '../src/services';
 import { registerServiceWorker, watchConnection } from '../src/sync';
+import { restoreDrafts } from '../src/teams';
 import { loadFonts } from '../src/theme';
 import { Root } from './Root';
 
@@ -18,8 +20,14 @@ export function createApp(injectedServices: Services) {
   watchConnection();
   syncSessionAcrossTabs();
   void SplashScreen.preventAutoHideAsync();
-  // Both come from the device, so startup never waits for the server.
-  const initialization = Promise.allSettled([loadFonts(), useSession.persist.rehydrate()]);
+  // All of these come from the device, so startup never waits for the server.
+  const initialization = Promise.allSettled([
+    loadFonts(),
+    useSession.persist.rehydrate(),
+    restoreClockOffset(),
+    restoreCurrentGroup(),
+    restoreDrafts(),
+  ]);
   void initialization.then(registerServiceWorker);
 
   return function App() {

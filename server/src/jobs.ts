@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { Logger, run, runMigrations } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Context } from './context';
@@ -31,6 +32,8 @@ export async function startJobs(context: Context) {
   return {
     async stop() {
       await runner.stop();
+      // The runner doesn't await a job's completion query, and `end` abandons queued queries.
+      while (pgPool.waitingCount > 0) await setTimeout(10);
       await pgPool.end();
     },
   };

@@ -19,6 +19,9 @@ const app = await createServer(
 );
 await app.listen({ port: env.PORT, host: env.HOST });
 
+// graphile-worker leaves a job's completion query unhandled if the database goes down during it.
+process.on('unhandledRejection', (reason) => app.log.error(String(reason)));
+
 async function shutDown(signal: string) {
   app.log.info(`Shutting down on ${signal}`);
   await app.close();

@@ -128,3 +128,21 @@ test('an admin writes the rules without leaving the group page', async ({ server
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(getVisibleText(page, 'Bring a bib.')).toBeVisible();
 });
+
+test("a reopened app shows dates by the server's clock on its first render", async ({
+  server,
+  openApp,
+}) => {
+  const group = await createTestGroup(server);
+  await group.createMatchday();
+  const page = await openApp(group.admin, '/account');
+  await page.clock.setFixedTime('2026-12-01T12:00:00Z');
+  await page.goto(`/group/${group.id}`);
+  const card = page.getByTestId('matchday-card');
+  await expect(card).toContainText('Tomorrow');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('nextMatchdayId'));
+
+  await page.reload();
+
+  expect(await card.textContent()).toContain('Tomorrow');
+});

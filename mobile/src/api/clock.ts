@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
-import { createStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 // A smaller difference is only the response's latency.
@@ -12,8 +12,11 @@ const offsetStore = createStore<{ offsetMs: number }>()(
     name: 'fullside.clock',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
+
+export const restoreClockOffset = () => offsetStore.persist.rehydrate();
 
 /** The server's time, so that windows and countdowns are right on a phone whose clock is not. */
 export const getServerTime = () => new Date(Date.now() + offsetStore.getState().offsetMs);
@@ -26,15 +29,17 @@ export function updateClockOffset(serverTime: string) {
 
 /** `getServerTime` for a component, which renders again as time passes. */
 export function useNow(intervalMs = 15_000) {
-  const [now, setNow] = useState(getServerTime);
+  const { offsetMs } = useStore(offsetStore);
+  const [deviceTimeMs, setDeviceTimeMs] = useState(Date.now);
   useEffect(() => {
-    const updateNow = () => setNow(getServerTime());
-    const timer = setInterval(updateNow, intervalMs);
-    const unsubscribe = offsetStore.subscribe(updateNow);
+    const updateDeviceTime = () => setDeviceTimeMs(Date.now());
+    const timer = setInterval(updateDeviceTime, intervalMs);
+    // A new offset can mean that the device's clock was changed.
+    const unsubscribe = offsetStore.subscribe(updateDeviceTime);
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
   }, [intervalMs]);
-  return now;
+  return new Date(deviceTimeMs + offsetMs);
 }

@@ -1,4 +1,4 @@
-export { getServerTime, useNow } from './clock';
+export { getServerTime, restoreClockOffset, useNow } from './clock';
 export { ApiError, getErrorCode, getErrorMessage } from './errors';
 export { api, refreshSession } from './http';
 export { queryKeys } from './query-keys';

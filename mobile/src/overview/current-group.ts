@@ -10,8 +10,11 @@ const useCurrentGroup = create<CurrentGroup>()(
     name: 'fullside.current-group',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
+
+export const restoreCurrentGroup = () => useCurrentGroup.persist.rehydrate();
 
 /** The group that the signed-in account opened last on this device. */
 export const useCurrentGroupId = () => useCurrentGroup(({ groupId }) => groupId);

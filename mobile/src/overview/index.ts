@@ -1,2 +1,3 @@
 export { GroupListScreen } from './components/GroupListScreen';
 export { MatchdaysTab } from './components/MatchdaysTab';
+export { restoreCurrentGroup } from './current-group';

@@ -12,8 +12,11 @@ const useDraftStore = create<{ entries: StoredDraft[] }>()(
     name: 'fullside.team-drafts',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   }),
 );
+
+export const restoreDrafts = () => useDraftStore.persist.rehydrate();
 
 /** Like `useState`, for a draft that survives leaving the screen and closing the app. */
 export function useStoredDraft(key: string) {

@@ -1,5 +1,3 @@
-// Evaluated eagerly, so that stored drafts are hydrated before the screen opens.
-import './draft-store';
-
 export { TeamsScreen } from './components/TeamsScreen';
 export { useRatings } from './hooks';
+export { restoreDrafts } from './draft-store';
