@@ -95,6 +95,7 @@ test("terminating a process's database connections mid-write loses and repeats n
     secondProcess,
   );
 
+  await server.drainJobs();
   await interruptWrite(server, sendRemainingGoals, () => terminateConnections(server));
   await app.waitUntilDrained();
 
