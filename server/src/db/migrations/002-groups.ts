@@ -61,6 +61,7 @@ create table photos (
 create index on photos (group_id);
 create index on photos (owner_id);
 alter table users add foreign key (photo_id) references photos on delete set null;
+create index on users (photo_id) where photo_id is not null;
 
 create table subscriptions (
   purchase_token text primary key,

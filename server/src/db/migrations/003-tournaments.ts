@@ -28,4 +28,6 @@ create table pairings (
   away_squad_id uuid references squads on delete cascade,
   unique (tournament_id, round, slot)
 );
+create index on pairings (home_squad_id);
+create index on pairings (away_squad_id);
 `;

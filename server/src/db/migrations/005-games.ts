@@ -10,6 +10,7 @@ create table teams (
   squad_id uuid references squads deferrable initially deferred
 );
 create index on teams (matchday_id);
+create index on teams (squad_id) where squad_id is not null;
 
 create table team_players (
   matchday_id uuid not null,
