@@ -24,6 +24,7 @@ async function seedDatabase(databaseUrl: string) {
     publicUrl: 'http://localhost',
   });
   await seedSampleGroup({ url: server.url, inbox, clock });
+  await server.runSweep();
   await server.close();
   await inbox.close();
 }

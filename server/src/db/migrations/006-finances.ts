@@ -34,6 +34,8 @@ create table dues_payments (
 create index on dues_payments (group_id, state);
 create index on dues_payments (membership_id, month);
 create unique index on dues_payments (membership_id, month) where state <> 'rejected';
+create index on dues_payments (receipt_id) where receipt_id is not null;
+create index on dues_payments (confirmed_by);
 
 create table ledger_entries (
   id uuid primary key default gen_random_uuid(),
