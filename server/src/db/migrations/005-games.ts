@@ -60,7 +60,7 @@ create table lineups (
   primary key (fixture_id, membership_id)
 );
 create index on lineups (membership_id);
-create index on lineups (group_id);
+create index on lineups (group_id, fixture_id);
 
 create table match_events (
   id uuid primary key,
@@ -75,7 +75,7 @@ create table match_events (
   created_at timestamptz not null
 );
 create index on match_events (fixture_id);
-create index on match_events (group_id);
+create index on match_events (group_id, fixture_id);
 create index on match_events (player_id);
 create index on match_events (assist_id) where assist_id is not null;
 
