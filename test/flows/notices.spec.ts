@@ -90,9 +90,12 @@ test('the inbox loads older notices on request', async ({ server, openApp }) => 
     await group.createMatchday({ venue: `Pitch ${index} North` });
   const page = await openApp(group.members[0], '/inbox');
 
-  await getButton(page, 'Show more').click();
+  const showMore = getButton(page, 'Show more');
+  await expect(showMore).toBeVisible();
 
+  // Retried, because the button moves while the list mounts its rows and marks them as read.
   await expect(async () => {
+    if (await showMore.isVisible()) await showMore.click({ timeout: 2000 });
     await page.mouse.wheel(0, 2000);
     expect(await getVisibleText(page, 'Pitch 0 North').count()).toBe(1);
   }).toPass({ timeout: 20_000 });
